@@ -1,0 +1,76 @@
+import type { Scope, Stage } from '@potato/core';
+import type { CauseId, CauseShares, FactId } from '../ids.ts';
+import type { Sight } from '../seeing/sight.ts';
+
+/** One day of the field's weather. A reading that is null or left out is unknown. */
+export interface PastDay {
+  /** 0 is the day of the photo. */
+  daysAgo: number;
+  tMin?: number | null;
+  tMax?: number | null;
+  humidityAvg?: number | null;
+  precipMm?: number | null;
+  windMaxKmh?: number | null;
+  /** Where the wind came from, in degrees. */
+  windDirection?: number | null;
+}
+
+export interface CaseStart {
+  scope: Scope;
+  /** Null when there is no photo. */
+  sight: Sight | null;
+  stage?: Stage | null;
+  /** The day of the photo in the field's time zone, as YYYY-MM-DD. */
+  takenOn?: string | null;
+  /** Up to 45 days, in any order. */
+  weather?: PastDay[];
+  /** The weather is that of the centre of a whole state. */
+  coarseLocation?: boolean;
+}
+
+export interface Statement {
+  value: 'yes' | 'no' | 'unknown';
+  /** 1 for a tap; less for words that were doubtful or hard to read. */
+  certainty: number;
+}
+
+/** What one message suggests as a whole, beyond the facts read from it. */
+export interface Impression {
+  /** The same words give the same key, and so count once. */
+  key: string;
+  causes: CauseShares;
+  /** The facts read from the message. Correcting one weakens the impression. */
+  facts: Record<FactId, 'yes' | 'no'>;
+}
+
+/** All that is known about a case. Stored as JSON, so a change of shape needs a new `format`. */
+export interface Evidence extends Required<CaseStart> {
+  format: 1;
+  statements: Record<FactId, Statement>;
+  impressions: Impression[];
+  /** The cause that the grower suspects. */
+  guess: CauseId | null;
+  /** The questions that the chat has put, oldest first. */
+  asked: string[];
+  pending: string | null;
+  /** Questions that a chip asked for, to be put before any other. */
+  followUps: string[];
+}
+
+export function startCase(start: CaseStart): Evidence {
+  return {
+    format: 1,
+    scope: start.sight?.scope ?? start.scope,
+    sight: start.sight,
+    stage: start.stage ?? null,
+    takenOn: start.takenOn ?? null,
+    weather: start.weather ?? [],
+    coarseLocation: start.coarseLocation ?? false,
+    statements: {},
+    impressions: [],
+    guess: null,
+    asked: [],
+    pending: null,
+    followUps: [],
+  };
+}

@@ -1,0 +1,6 @@
+import type { Locale, Units } from '@potato/core';
+
+export interface Voice {
+  locale: Locale;
+  units: Units;
+}
