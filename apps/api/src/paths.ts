@@ -1,0 +1,7 @@
+import { join } from 'node:path';
+
+/** The bundle in `dist` lies as deep in the package as this file, so one path serves both. */
+export const apiPath = (...parts: string[]): string => join(import.meta.dirname, '..', ...parts);
+
+export const MIGRATIONS_FOLDER = apiPath('migrations');
+export const WEB_APP_FOLDER = apiPath('../mobile/dist/web');
