@@ -31,7 +31,6 @@ facts:
     [
       frost_night,
       cold_spell,
-      humid_weather,
       stem_ring,
       stem_ooze,
       black_stem_base,

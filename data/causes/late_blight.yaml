@@ -32,7 +32,6 @@ facts:
       strips,
       follows_ground,
       since_emergence,
-      dry_soil,
       dry_spots,
       recovers_overnight,
       insects,
