@@ -42,13 +42,16 @@ confirm:
   en: 'Pare a scab away: the flesh is sound just beneath. Blisters full of brown dust point to powdery scab.'
   es: 'Quite una costra con el cuchillo: justo debajo la pulpa está sana. Ampollas con polvo pardo indican sarna polvorienta.'
   pt: 'Tire uma crosta com a faca: logo abaixo a polpa está sadia. Bolhas cheias de pó marrom indicam sarna-pulverulenta.'
-  hi: 'एक खुरंड छीलें: ठीक नीचे गूदा अच्छा मिलेगा। भूरे चूरे से भरे फफोले पाउडरी स्कैब के होते हैं।'
+  hi: 'एक खुरंड छीलें: ठीक नीचे गूदा अच्छा मिलेगा। भूरे चूरे से भरे फफोले चूर्णी स्कैब के होते हैं।'
 lookAgain:
   en: 'Wash a sample at harvest to set the grade. It does not get worse in store.'
   es: 'Lave una muestra al cosechar para definir la calidad. No empeora en bodega.'
   pt: 'Lave uma amostra na colheita para definir a classe. Não piora no armazém.'
   hi: 'खुदाई पर कुछ आलू धोकर दर्जा तय करें। भंडार में यह नहीं बढ़ता।'
 situations:
+  - id: tubers_formed
+    stages: [bulking, maturation]
+    urgency: MONITOR
   - id: tubers_setting
     stages: [tuber_initiation]
     urgency: MONITOR

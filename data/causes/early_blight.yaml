@@ -4,9 +4,10 @@ parts: [foliage, tuber]
 stages: [tuber_initiation, bulking, maturation, harvested]
 facts:
   always: [leaf_spots, old_leaves]
-  usually: [target_rings, spreading, yellowing, sunken_wrinkled]
+  usually: [target_rings, spreading, yellowing]
   sometimes:
     [
+      sunken_wrinkled,
       scorched,
       underfed,
       short_rotation,

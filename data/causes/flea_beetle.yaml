@@ -32,7 +32,7 @@ tell:
 action:
   en: 'Check 20 plants, and keep the crop watered so that it outgrows them. Large plants stand many holes without loss.'
   es: 'Revise 20 plantas y mantenga el riego para que el cultivo les gane. Las plantas grandes aguantan muchos agujeros sin pérdida.'
-  pt: 'Olhe 20 plantas e mantenha a irrigação para a lavoura crescer mais que o dano. Plantas grandes aguentam muitos furos sem perda.'
+  pt: 'Olhe 20 plantas e mantenha a irrigação para a lavoura superar o dano. Plantas grandes aguentam muitos furos sem perda.'
   hi: '20 पौधे जाँचें और सिंचाई ठीक रखें, ताकि बढ़वार नुकसान से आगे रहे। बड़े पौधे बहुत-से छेद बिना नुकसान सह लेते हैं।'
 avoid:
   en: 'Do not spray for old holes when the beetles have gone.'

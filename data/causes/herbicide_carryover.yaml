@@ -3,10 +3,9 @@ prevalence: occasional
 parts: [foliage, tuber]
 stages: [sprouting, vegetative, tuber_initiation, bulking]
 facts:
-  usually: [young_leaves, cupped, stunted, since_emergence, follows_ground]
+  usually: [young_leaves, cupped, stunted, since_emergence, follows_ground, manure]
   sometimes:
     [
-      manure,
       herbicide_last_season,
       residual_product,
       auxin_product,

@@ -281,9 +281,9 @@ situations:
     without: [most_of_crop]
     urgency: MEDIUM
     recovery:
-      en: 'After a light dose this early, new leaves often come normal in a few weeks. The tubers may still hold residue, so keep none for seed.'
-      es: 'Con una dosis leve y tan temprano, las hojas nuevas suelen salir normales en unas semanas. Las papas aún pueden tener residuos; no guarde semilla.'
-      pt: 'Com dose leve e tão cedo, as folhas novas costumam sair normais em algumas semanas. As batatas ainda podem ter resíduo; não guarde semente.'
+      en: 'After a light dose before tubers set, new leaves often come normal in a few weeks. The tubers may still hold residue, so keep none for seed.'
+      es: 'Con una dosis leve antes de formarse las papas, las hojas nuevas suelen salir normales en unas semanas. Las papas aún pueden tener residuos; no guarde semilla.'
+      pt: 'Com dose leve antes de as batatas se formarem, as folhas novas costumam sair normais em algumas semanas. As batatas ainda podem ter resíduo; não guarde semente.'
       hi: 'शुरुआत में हल्का असर हो तो कुछ हफ़्तों में नई पत्तियाँ अक्सर ठीक निकलती हैं। फिर भी आलू में अंश रह सकता है, इसलिए बीज न रखें।'
   - id: usual
     urgency: MEDIUM

@@ -78,7 +78,7 @@ situations:
       en: 'Lift the rest once skins are set, and keep crusted tubers out of seed.'
       es: 'Coseche el resto apenas afirme la piel; no deje papa con costras para semilla.'
       pt: 'Colha o resto quando a pele firmar; não use batata com crosta como semente.'
-      hi: 'छिलका पक्का होते ही बाकी खोद लें, और पपड़ी वाले आलू बीज में न रखें।'
+      hi: 'छिलका पक्का होते ही बाकी खोद लें। पपड़ी वाले आलू बीज में न रखें।'
     confirm:
       en: 'Wash a tuber, then scrape a lump with your nail: it comes away and leaves whole skin.'
       es: 'Lave una papa y raspe una costra con la uña: sale y deja la piel entera.'

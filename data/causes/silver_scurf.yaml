@@ -40,9 +40,9 @@ avoid:
   hi: 'आलू पर पसीना न आने दें, और दाग़ी माल के पास बीज न रखें।'
 confirm:
   en: 'Wet a tuber and tilt it in the light. Tiny black dots in vague patches point to black dot instead.'
-  es: 'Moje una papa y muévala a la luz. Puntitos negros en manchas difusas indican más bien punteado negro.'
+  es: 'Moje una papa y muévala a la luz. Puntitos negros en manchas difusas indican más bien punto negro.'
   pt: 'Molhe uma batata e incline na luz. Pontinhos pretos em manchas difusas indicam outra doença, a antracnose.'
-  hi: 'आलू भिगोकर रोशनी में घुमाएँ। धुँधले चकत्तों में बारीक काले बिंदु हों तो वह ब्लैक डॉट रोग है।'
+  hi: 'आलू भिगोकर रोशनी में घुमाएँ। धुँधले चकत्तों में बारीक काले बिंदु हों तो वह काला बिंदु रोग है।'
 lookAgain:
   en: 'Wash a sample in a week, then monthly while it is stored.'
   es: 'Lave una muestra en una semana y luego cada mes mientras esté guardada.'

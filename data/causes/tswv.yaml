@@ -47,7 +47,7 @@ action:
   en: 'Have a plant tested, and pull and bag those that look the same. Check for thrips here and on nearby weeds, tomatoes and peppers.'
   es: 'Mande a analizar una planta, y arranque y embolse las que estén igual. Busque trips aquí y en malezas, tomates y pimientos cercanos.'
   pt: 'Mande analisar uma planta, e arranque e ensaque as que estiverem iguais. Procure tripes aqui e no mato, tomates e pimentões próximos.'
-  hi: 'एक पौधे की जाँच कराएँ, और वैसे ही दिखने वाले पौधे उखाड़कर बोरी में भरें। यहाँ और पास के खरपतवार, टमाटर व मिर्च पर थ्रिप्स देखें।'
+  hi: 'एक पौधे की जाँच कराएँ और वैसे सभी पौधे उखाड़कर बोरी में भरें। यहाँ और पास के खरपतवार, टमाटर व मिर्च पर थ्रिप्स देखें।'
 avoid:
   en: 'Do not spend on fungicide, although it looks like early blight. Do not keep seed from affected plants.'
   es: 'No gaste en fungicida, aunque parezca tizón temprano. No guarde semilla de plantas afectadas.'
