@@ -102,3 +102,14 @@ export const causeSchema = z.strictObject({
   answers: z.record(z.enum(TOPICS), z.union([z.string(), textSchema])),
   sources: z.array(z.url()),
 });
+
+export const choiceSchema = z.strictObject({
+  question: textSchema,
+  facts: z.array(z.string()).min(2),
+  /** Whether "none of these" is an answer. */
+  deniable: z.boolean().default(false),
+  /** Asked only about this part. */
+  part: z.enum(PARTS).optional(),
+  /** Asked only once one of these facts holds. */
+  after: factIds,
+});

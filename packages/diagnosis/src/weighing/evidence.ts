@@ -1,5 +1,6 @@
 import type { Scope, Stage } from '@potato/core';
 import type { CauseId, CauseShares, FactId } from '../ids.ts';
+import type { Part } from '../knowledge/knowledge.schema.ts';
 import type { Sight } from '../seeing/sight.ts';
 
 /** One day of the field's weather. A reading that is null or left out is unknown. */
@@ -32,6 +33,9 @@ export interface Statement {
   value: 'yes' | 'no' | 'unknown';
   /** 1 for a tap; less for words that were doubtful or hard to read. */
   certainty: number;
+  /** The temperature and the day, where the grower gave them. */
+  celsius?: number;
+  daysAgo?: number;
 }
 
 /** What one message suggests as a whole, beyond the facts read from it. */
@@ -73,4 +77,26 @@ export function startCase(start: CaseStart): Evidence {
     pending: null,
     followUps: [],
   };
+}
+
+export const partOf = ({ scope }: Evidence): Part => (scope === 'tuber' ? 'tuber' : 'foliage');
+
+/** Below this a statement still counts a little, but the fact stays open and may be asked. */
+export const FIRM = 0.6;
+
+export function firmAnswer({ statements }: Evidence, fact: FactId): 'yes' | 'no' | null {
+  const statement = statements[fact];
+  return statement && statement.value !== 'unknown' && statement.certainty >= FIRM
+    ? statement.value
+    : null;
+}
+
+const CLEARLY_SEEN = 0.7;
+
+/** The signs that the photo clearly shows, clearest first. */
+export function seenSigns({ sight }: Evidence): FactId[] {
+  return Object.entries(sight?.signs ?? {})
+    .filter(([, chance]) => chance >= CLEARLY_SEEN)
+    .sort(([, one], [, other]) => other - one)
+    .map(([sign]) => sign);
 }

@@ -2,7 +2,7 @@ import type { ChartDay, Label, Suspect, Urgency } from '@potato/core';
 import type { CauseId, FactId } from '../ids.ts';
 
 /** Advice that goes before a cause's own. */
-export type Caution = 'mould_check' | 'look_closer' | 'close_up';
+export type Caution = 'mould_check' | 'flesh_check' | 'look_closer' | 'look_inside' | 'close_up';
 
 export interface RankedCause {
   /** `uncertain` when nothing stands out enough to name. */
@@ -17,7 +17,7 @@ export interface RankedCause {
 }
 
 export type WeatherNote =
-  | { kind: 'cold_night' | 'mild_nights' | 'mild_days'; celsius: number; daysAgo: number }
+  | { kind: 'cold_night' | 'mild_nights' | 'warmest_day'; celsius: number; daysAgo: number }
   | { kind: 'hot_days' | 'warm_nights'; celsius: number; days: number }
   | { kind: 'humid_spell' | 'dry_spell'; days: number }
   | { kind: 'gale'; kmh: number; daysAgo: number };

@@ -1,0 +1,3 @@
+/** Such as "85% (17 of 20)". */
+export const percent = (count: number, total: number): string =>
+  `${((100 * count) / total).toFixed(1)}% (${count} of ${total})`;

@@ -1,0 +1,41 @@
+import { sumBy } from 'es-toolkit';
+import type { Cause, Knowledge } from '../knowledge/knowledge.ts';
+import { partOf, seenSigns, type Evidence } from './evidence.ts';
+import { answerRatio } from './likelihood.ts';
+import { oddsFrom, type Odds } from './odds.ts';
+
+const PREVALENCE = { common: 1, occasional: 0.5, rare: 0.15 };
+const ON_WRONG_PART = 0.03;
+
+/** Kept back from the photo's verdict for causes that its signs fit, so that words can raise any cause. */
+const FOR_SIGNS = 0.015;
+/** What a cause lends to each look-alike that only the weather or the field's history can reveal. */
+const FOR_LOOK_ALIKE = 0.015;
+
+function signOdds(knowledge: Knowledge, evidence: Evidence): Odds {
+  const part = partOf(evidence);
+  const signs = seenSigns(evidence).map(knowledge.fact);
+  return oddsFrom(knowledge, (cause) =>
+    signs.reduce(
+      (weight, sign) => weight * answerRatio(cause, sign, part, true),
+      PREVALENCE[cause.prevalence] * (cause.parts.includes(part) ? 1 : ON_WRONG_PART),
+    ),
+  );
+}
+
+/** The odds from the photo alone, or from how common each cause is when there is no photo. */
+export function photoOdds(knowledge: Knowledge, evidence: Evidence): Odds {
+  const bySigns = signOdds(knowledge, evidence);
+  const shares = evidence.sight?.causes;
+  if (!shares) return bySigns;
+  const lentTo = (cause: Cause) =>
+    cause.category === 'environmental' && cause.parts.includes(partOf(evidence))
+      ? sumBy(cause.lookAlikes, (id) => (id === 'healthy' ? 0 : (shares[id] ?? 0)))
+      : 0;
+  return oddsFrom(
+    knowledge,
+    (cause) =>
+      Math.max(shares[cause.id] ?? 0, FOR_LOOK_ALIKE * lentTo(cause)) +
+      FOR_SIGNS * bySigns[cause.id],
+  );
+}

@@ -1,0 +1,142 @@
+import { groupBy, sum, sumBy } from 'es-toolkit';
+import type { FactId } from '../ids.ts';
+import type { Cause, Choice, Knowledge } from '../knowledge/knowledge.ts';
+import { recordedFacts, recordSettles } from '../weather/weatherFacts.ts';
+import { watchBlight } from './blightRule.ts';
+import { firmAnswer, partOf, type Evidence } from './evidence.ts';
+import { chanceOfYes } from './likelihood.ts';
+import { likeliestFirst, type Odds } from './odds.ts';
+import { settledFacts, situationOf } from './situation.ts';
+
+/** Doubt about how urgent it is costs more than doubt about its name. */
+const URGENCY_WEIGHT = 0.5;
+/** In bits; a question that removes less doubt would not change the advice. */
+const WORTH_ASKING = 0.05;
+const SETTLED = 0.93;
+/** From here on it is worth asking what decides the leading cause's urgency. */
+const LIKELY = 0.7;
+
+/** Facts that the grower, the photo or the weather record has already spoken to. */
+export function closedFacts(knowledge: Knowledge, evidence: Evidence): Set<FactId> {
+  const settled = settledFacts(evidence);
+  const closed = new Set([
+    ...settled.keys(),
+    ...Object.keys(evidence.statements).filter(
+      (fact) => evidence.statements[fact]?.value === 'unknown',
+    ),
+    ...recordedFacts(evidence)
+      .filter(recordSettles)
+      .map(({ fact }) => fact),
+  ]);
+  for (const fact of knowledge.facts.values()) {
+    if (settled.get(fact.id)) fact.implies.forEach((broader) => closed.add(broader));
+    if (fact.implies.some((broader) => firmAnswer(evidence, broader) === 'no')) closed.add(fact.id);
+  }
+  return closed;
+}
+
+function isOpenChoice(
+  knowledge: Knowledge,
+  choice: Choice,
+  evidence: Evidence,
+  closed: Set<FactId>,
+): boolean {
+  const holding = [...settledFacts(evidence)].flatMap(([fact, holds]) =>
+    holds ? [fact, ...knowledge.fact(fact).implies] : [],
+  );
+  return (
+    (choice.part ?? partOf(evidence)) === partOf(evidence) &&
+    evidence.statements[choice.id] === undefined &&
+    !choice.facts.some((fact) => holding.includes(fact)) &&
+    choice.facts.filter((fact) => !closed.has(fact)).length > choice.facts.length / 2 &&
+    (choice.after.length === 0 || choice.after.some((fact) => holding.includes(fact)))
+  );
+}
+
+export function openQuestions(knowledge: Knowledge, evidence: Evidence): string[] {
+  const closed = closedFacts(knowledge, evidence);
+  const choices = [...knowledge.choices.values()];
+  // Field patterns and products are only ever asked as their choice.
+  const onlyChosen = choices.flatMap(({ id, facts }) =>
+    ['pattern', 'product'].includes(id) ? facts : [],
+  );
+  return [
+    ...choices
+      .filter((choice) => isOpenChoice(knowledge, choice, evidence, closed))
+      .map(({ id }) => id),
+    ...[...knowledge.facts.keys()].filter(
+      (fact) => !closed.has(fact) && !onlyChosen.includes(fact),
+    ),
+  ];
+}
+
+/** How likely each answer to a question is, if this is the cause. */
+function answerChances(
+  knowledge: Knowledge,
+  question: string,
+  cause: Cause,
+  evidence: Evidence,
+): number[] {
+  const yes = (knowledge.choices.get(question)?.facts ?? [question]).map((fact) =>
+    chanceOfYes(cause, knowledge.fact(fact), partOf(evidence)),
+  );
+  const none = yes.reduce((chance, one) => chance * (1 - one), 1);
+  return [...yes.map((one) => (one / sum(yes)) * (1 - none)), none];
+}
+
+const entropy = (chances: number[]): number =>
+  -sumBy(chances, (chance) => (chance > 0 ? chance * Math.log2(chance) : 0));
+
+/** What the answer tells about which of these groups of causes is the true one, in bits. */
+function information(groups: { share: number; chances: number[] }[][]): number {
+  const answers = (members: (typeof groups)[number]) =>
+    (members[0]?.chances ?? []).map((_, answer) =>
+      sumBy(members, ({ share, chances }) => share * (chances[answer] ?? 0)),
+    );
+  const joint = groups.map(answers);
+  return entropy(joint.map(sum)) + entropy(answers(groups.flat())) - entropy(joint.flat());
+}
+
+/** The questions whose answer would change how urgent this cause is. */
+function urgencyQuestions(cause: Cause, evidence: Evidence, open: string[]): string[] {
+  const settled = settledFacts(evidence);
+  const { urgency } = situationOf(cause, evidence, settled);
+  const changes = (fact: FactId, holds: boolean) =>
+    situationOf(cause, evidence, new Map(settled).set(fact, holds)).urgency !== urgency;
+  return [
+    ...new Set(cause.situations.flatMap(({ given, without }) => [...given, ...without])),
+  ].filter((fact) => open.includes(fact) && (changes(fact, true) || changes(fact, false)));
+}
+
+/** The questions still worth asking, best first: blight's checks, then doubt about the cause, then its urgency. */
+export function bestQuestions(knowledge: Knowledge, evidence: Evidence, odds: Odds): string[] {
+  const open = openQuestions(knowledge, evidence);
+  const settled = settledFacts(evidence);
+  const ranked = likeliestFirst(knowledge, odds);
+  const rivals = ranked.map((cause) => ({
+    cause,
+    share: odds[cause.id],
+    urgency: situationOf(cause, evidence, settled).urgency,
+  }));
+  const gainOf = (question: string) => {
+    const members = rivals.map((rival) => ({
+      ...rival,
+      chances: answerChances(knowledge, question, rival.cause, evidence),
+    }));
+    const byUrgency = Object.values(groupBy(members, ({ urgency }) => urgency));
+    return information(members.map((member) => [member])) + URGENCY_WEIGHT * information(byUrgency);
+  };
+  const [leader] = rivals;
+  const lead = leader?.share ?? 0;
+  const aboutCause = (lead >= SETTLED ? [] : open)
+    .map((question) => ({ question, gain: gainOf(question) }))
+    .filter(({ gain }) => gain >= WORTH_ASKING)
+    .sort((one, other) => other.gain - one.gain)
+    .map(({ question }) => question);
+  const aboutUrgency =
+    leader && lead >= LIKELY ? urgencyQuestions(leader.cause, evidence, open) : [];
+  const checks = watchBlight(evidence).openChecks.filter(
+    (check) => evidence.statements[check]?.value !== 'unknown',
+  );
+  return [...new Set([...checks, ...aboutCause, ...aboutUrgency])];
+}
