@@ -13,6 +13,7 @@ import type { Seer } from './seeing/sight.ts';
 import type { CaseStart, Evidence } from './weighing/evidence.ts';
 import type { Verdict } from './weighing/verdict.ts';
 import type { CauseId } from './ids.ts';
+import type { RecordDetails } from './wording/damageRecord.ts';
 import type { Voice } from './wording/voice.ts';
 
 export interface Turn {
@@ -24,12 +25,6 @@ export interface Turn {
 
 export interface ChatTurn extends Turn {
   reply: string;
-}
-
-export interface RecordDetails {
-  fieldName: string | null;
-  regionLabel: string | null;
-  variety: string | null;
 }
 
 /** Everything that the API and the command need. Only `see` and `chat` run a model; the rest is pure. */

@@ -1,0 +1,15 @@
+export { UnknownAnswerError } from './conversation/takeAnswer.ts';
+export { dataPath } from './dataFolder.ts';
+export type { ChatTurn, Diagnoser, Turn } from './diagnoser.ts';
+export { CAUSE_IDS, type CauseId } from './ids.ts';
+export { readData } from './knowledge/readData.ts';
+export { loadDiagnoser, type DiagnoserOptions } from './loadDiagnoser.ts';
+export type { DownloadProgress } from './models/fetchModelFile.ts';
+export { resolveModelDir } from './models/modelDir.ts';
+export { cleanPhoto } from './photos/cleanPhoto.ts';
+export { PhotoError } from './photos/photoError.ts';
+export type { Look, Sight } from './seeing/sight.ts';
+export type { CaseStart, Evidence, PastDay } from './weighing/evidence.ts';
+export type { RankedCause, Verdict } from './weighing/verdict.ts';
+export type { RecordDetails } from './wording/damageRecord.ts';
+export type { Voice } from './wording/voice.ts';
