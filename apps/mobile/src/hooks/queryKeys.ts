@@ -1,0 +1,13 @@
+/** The first element names the resource, so invalidating `['fields']` refreshes all of it. */
+export const queryKeys = {
+  user: ['user'],
+  fields: ['fields'],
+  alerts: ['alerts'],
+  history: ['history'],
+  /** The root of every list of analyses. */
+  analyses: ['analyses'],
+  analysis: (id: string) => ['analysis', id],
+  conversation: (id: string) => ['conversation', id],
+  catalogue: ['catalogue'],
+  photo: (path: string) => ['photo', path],
+} as const;

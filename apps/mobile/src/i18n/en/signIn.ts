@@ -1,0 +1,15 @@
+export const signIn = {
+  promise: 'One photo tells you what is wrong with your potatoes, and how soon to act.',
+  email: 'E-mail',
+  emailHint: 'We send you a code. No password needed.',
+  emailInvalid: 'Enter an address like name@example.com',
+  sendCode: 'Send the code',
+  codeTitle: 'Enter your code',
+  codeSentTo: 'We sent six digits to {{email}}',
+  trialCode: 'This trial sends no e-mail. Your code is {{code}}',
+  code: 'Code',
+  codeInvalid: 'The code has six digits.',
+  submit: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+};

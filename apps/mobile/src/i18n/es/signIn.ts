@@ -1,0 +1,15 @@
+export const signIn = {
+  promise: 'Una foto le dice qué tienen sus papas y qué tan pronto actuar.',
+  email: 'Correo electrónico',
+  emailHint: 'Le enviamos un código. Sin contraseña.',
+  emailInvalid: 'Escriba una dirección como nombre@example.com',
+  sendCode: 'Enviar el código',
+  codeTitle: 'Escriba su código',
+  codeSentTo: 'Enviamos seis dígitos a {{email}}',
+  trialCode: 'Esta prueba no envía correos. Su código es {{code}}',
+  code: 'Código',
+  codeInvalid: 'El código tiene seis dígitos.',
+  submit: 'Entrar',
+  resend: 'Enviar otro código',
+  resent: 'Va en camino un código nuevo.',
+};

@@ -1,0 +1,15 @@
+export const signIn = {
+  promise: 'Uma foto mostra o que a sua batata tem e quando agir.',
+  email: 'E-mail',
+  emailHint: 'Enviamos um código. Sem senha.',
+  emailInvalid: 'Digite um endereço como nome@example.com',
+  sendCode: 'Enviar o código',
+  codeTitle: 'Digite seu código',
+  codeSentTo: 'Enviamos seis dígitos para {{email}}',
+  trialCode: 'Este teste não envia e-mail. Seu código é {{code}}',
+  code: 'Código',
+  codeInvalid: 'O código tem seis dígitos.',
+  submit: 'Entrar',
+  resend: 'Enviar outro código',
+  resent: 'Um novo código está a caminho.',
+};

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSessionStore } from '../../services/session.store.ts';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen.tsx';
+import { DiagnoseScreen } from '../screens/diagnose/DiagnoseScreen.tsx';
+import { FieldsScreen } from '../screens/fields/FieldsScreen.tsx';
+import { HistoryScreen } from '../screens/history/HistoryScreen.tsx';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
+import type { TabRoutes } from './routes.ts';
+import { TabBar } from './TabBar.tsx';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const justSignedIn = useSessionStore((state) => state.justSignedIn);
+  return (
+    <Tab.Navigator
+      initialRouteName={justSignedIn ? 'Fields' : 'Diagnose'}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Diagnose" component={DiagnoseScreen} />
+      <Tab.Screen name="Fields" component={FieldsScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { LoadingState } from '../../components/States.tsx';
+
+export function SettingsScreen() {
+  return <LoadingState />;
+}
