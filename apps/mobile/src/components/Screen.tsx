@@ -43,7 +43,7 @@ export function Screen({ header, footer, scroll = true, scrollRef, refresh, chil
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && <View style={screenStyles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -57,15 +57,15 @@ export const screenStyles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.gutter,
   },
-});
-
-const styles = StyleSheet.create({
-  ground: { flex: 1, backgroundColor: colors.ground },
-  fill: { flex: 1 },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
+});
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
 });

@@ -11,11 +11,13 @@ import { Text } from './Text.tsx';
 interface Props {
   title: string;
   onClose: () => void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A panel that rises over the screen, within a thumb's reach. Render it to open it. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, footer, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -35,11 +37,13 @@ export function Sheet({ title, onClose, children }: Props) {
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={screenStyles.content}
           >
             {children}
           </ScrollView>
+          {Boolean(footer) && <View style={screenStyles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -7,6 +7,7 @@ export const queryKeys = {
   /** The root of every list of analyses. */
   analyses: ['analyses'],
   analysis: (id: string) => ['analysis', id],
+  record: (id: string, revision: number) => ['record', id, revision],
   conversation: (id: string) => ['conversation', id],
   catalogue: ['catalogue'],
   photo: (path: string) => ['photo', path],

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import {
   fetchAnalysis,
   fetchCatalogue,
+  fetchDamageRecord,
   sendAnswer,
   sendRating,
 } from '../../services/analyses.api.ts';
@@ -78,3 +79,6 @@ export function useRateAnalysis(analysis: Analysis) {
 
 export const useCatalogue = () =>
   useQuery({ queryKey: queryKeys.catalogue, queryFn: fetchCatalogue });
+
+export const useDamageRecord = ({ id, revision }: Analysis) =>
+  useQuery({ queryKey: queryKeys.record(id, revision), queryFn: () => fetchDamageRecord(id) });

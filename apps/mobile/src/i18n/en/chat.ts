@@ -1,0 +1,21 @@
+export const chat = {
+  title: 'Talk it through',
+  current: 'Now: {{name}}, {{confidence}}%, {{urgency}}. Open the result',
+  guideTitle: 'Say what the photo cannot',
+  guide: 'When it began, where it is worst, any cold night or spraying. Or ask a question.',
+  placeholder: 'Write a message',
+  send: 'Send',
+  thinking: 'Thinking…',
+  notSent: 'Not sent.',
+  offline: 'You are offline. You can read the chat, and send once you have a signal.',
+  tooLong: 'This has {{length}} characters, and the limit is {{max}}. Send it in parts.',
+  facts: 'Noted so far. Tap one to correct it.',
+  correct: 'Correct: {{fact}}',
+  correctTitle: 'Correct this',
+  tags: {
+    frost: 'Frost',
+    wind: 'Wind',
+    herbicide_drift: 'Herbicide drift',
+    soil_compaction: 'Soil compaction',
+  },
+};

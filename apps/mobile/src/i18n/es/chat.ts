@@ -1,0 +1,21 @@
+export const chat = {
+  title: 'Conversemos',
+  current: 'Ahora: {{name}}, {{confidence}}%, {{urgency}}. Abrir el resultado',
+  guideTitle: 'Cuente lo que la foto no muestra',
+  guide: 'Cuándo empezó, dónde está peor, si hubo frío o fumigación. O haga una pregunta.',
+  placeholder: 'Escriba un mensaje',
+  send: 'Enviar',
+  thinking: 'Pensando…',
+  notSent: 'No se envió.',
+  offline: 'Sin conexión. Puede leer el chat y enviar cuando tenga señal.',
+  tooLong: 'Tiene {{length}} caracteres y el límite es {{max}}. Envíelo por partes.',
+  facts: 'Lo anotado. Toque un dato para corregirlo.',
+  correct: 'Corregir: {{fact}}',
+  correctTitle: 'Corregir este dato',
+  tags: {
+    frost: 'Helada',
+    wind: 'Viento',
+    herbicide_drift: 'Deriva de herbicida',
+    soil_compaction: 'Suelo compactado',
+  },
+};

@@ -1,0 +1,21 @@
+export const chat = {
+  title: 'Vamos conversar',
+  current: 'Agora: {{name}}, {{confidence}}%, {{urgency}}. Abrir o resultado',
+  guideTitle: 'Conte o que a foto não mostra',
+  guide: 'Quando começou, onde está pior, se houve frio ou pulverização. Ou faça uma pergunta.',
+  placeholder: 'Escreva uma mensagem',
+  send: 'Enviar',
+  thinking: 'Pensando…',
+  notSent: 'Não foi enviada.',
+  offline: 'Sem conexão. Você pode ler o chat e enviar quando tiver sinal.',
+  tooLong: 'São {{length}} caracteres e o limite é {{max}}. Envie em partes.',
+  facts: 'O que anotei. Toque para corrigir.',
+  correct: 'Corrigir: {{fact}}',
+  correctTitle: 'Corrigir este dado',
+  tags: {
+    frost: 'Geada',
+    wind: 'Vento',
+    herbicide_drift: 'Deriva de herbicida',
+    soil_compaction: 'Solo compactado',
+  },
+};
