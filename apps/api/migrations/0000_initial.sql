@@ -16,6 +16,7 @@ CREATE TABLE "analyses" (
 	"urgency" text,
 	"previous" jsonb,
 	"taken_at" timestamp (3) with time zone NOT NULL,
+	"taken_on" date DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -82,6 +83,8 @@ CREATE TABLE "alerts" (
 	"urgency" text NOT NULL,
 	"valid_from" date NOT NULL,
 	"valid_to" date NOT NULL,
+	"days" jsonb NOT NULL,
+	"lapsed" boolean DEFAULT false NOT NULL,
 	"pushed" boolean DEFAULT false NOT NULL,
 	"read_at" timestamp (3) with time zone,
 	"deleted_at" timestamp (3) with time zone,
@@ -94,9 +97,11 @@ CREATE TABLE "daily_weather" (
 	"t_min" double precision,
 	"t_max" double precision,
 	"humidity_avg" double precision,
+	"precip_prob" double precision,
 	"precip_mm" double precision,
 	"wind_max_kmh" double precision,
 	"wind_direction" double precision,
+	"humid_hours" double precision,
 	"is_forecast" boolean NOT NULL,
 	CONSTRAINT "daily_weather_field_id_date_pk" PRIMARY KEY("field_id","date")
 );
@@ -104,6 +109,7 @@ CREATE TABLE "daily_weather" (
 CREATE TABLE "fields" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"retry_key" text,
 	"name" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
@@ -115,7 +121,16 @@ CREATE TABLE "fields" (
 	"stage_updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"variety" text,
 	"area_ha" double precision,
+	"weather_fetched_at" timestamp (3) with time zone,
+	"weather_gap_from" date,
+	"check_due_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waiting_pushes" (
+	"alert_id" uuid PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
@@ -153,6 +168,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_weather" ADD CONSTRAINT "daily_weather_field_id_fields_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."fields"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fields" ADD CONSTRAINT "fields_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_pushes" ADD CONSTRAINT "waiting_pushes_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "analyses_user_id_created_at_id_index" ON "analyses" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "analyses_field_id_created_at_id_index" ON "analyses" USING btree ("field_id","created_at","id");--> statement-breakpoint
@@ -163,4 +179,6 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE UNIQUE INDEX "messages_conversation_id_retry_key_index" ON "messages" USING btree ("conversation_id","retry_key");--> statement-breakpoint
 CREATE INDEX "alerts_field_id_created_at_id_index" ON "alerts" USING btree ("field_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "fields_user_id_created_at_id_index" ON "fields" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "fields_time_zone_id_index" ON "fields" USING btree ("time_zone","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "fields_user_id_retry_key_index" ON "fields" USING btree ("user_id","retry_key");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");

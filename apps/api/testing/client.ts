@@ -50,3 +50,18 @@ export async function signIn(url: string, mailbox: Mailbox, email = `${randomUUI
 
 export type Client = ReturnType<typeof clientOf>;
 export type Grower = Awaited<ReturnType<typeof signIn>>;
+
+/** The analysis once it has an outcome; on a busy machine an upload answers before that. */
+export async function outcomeOf(client: Client, upload: { body: any }) {
+  let analysis = upload.body;
+  while (analysis.status === 'pending' || analysis.status === 'processing') {
+    analysis = (await client.get(`/analyses/${analysis.id}?wait=true`)).body;
+  }
+  return analysis;
+}
+
+export const atOnce = <Result>(count: number, task: (index: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => task(index)));
+
+export const countStatus = (replies: { status: number }[], wanted: number) =>
+  replies.filter(({ status }) => status === wanted).length;

@@ -13,19 +13,19 @@ export async function onPostgres(statement: string, values?: unknown[]) {
 }
 
 /** An empty data folder, and with TEST_DATABASE_URL an empty PostgreSQL database in place of PGlite. */
-export async function createTestStorage({ embedded = !postgresUrl } = {}) {
+export async function createTestStorage() {
   const folder = await mkdtemp(join(tmpdir(), 'potato-test-'));
   const name = `potato_test_${randomUUID().replaceAll('-', '')}`;
   const env = { DATA_DIR: folder, DATABASE_URL: '' };
-  if (!embedded) {
+  if (postgresUrl) {
     await onPostgres(`create database ${name}`);
-    env.DATABASE_URL = Object.assign(new URL(postgresUrl!), { pathname: name }).href;
+    env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: name }).href;
   }
   return {
     folder,
     env,
     async remove() {
-      if (!embedded) await onPostgres(`drop database ${name} with (force)`);
+      if (postgresUrl) await onPostgres(`drop database ${name} with (force)`);
       await rm(folder, { recursive: true, force: true });
     },
   };

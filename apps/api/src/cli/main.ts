@@ -55,6 +55,11 @@ program
   .action(async () => (await import('./serve.command.ts')).trial());
 
 program
+  .command('alerts')
+  .description("refresh every field's weather and raise its alerts now, as the daily job does")
+  .action(() => printErrand({ name: 'checkAllFields', input: undefined }));
+
+program
   .command('operator')
   .description('let a user open Admin')
   .argument('<email>', "the account's address")

@@ -1,8 +1,9 @@
+import { checkAllFields } from '../alerts/checkAllFields.ts';
 import type { Backend } from '../context.ts';
 import { grantOperator, grantPro } from '../users/grants.ts';
 
 /** What commands can do to the stored data. Each takes plain JSON, and resolves to a line to print. */
-export const ERRANDS = { grantOperator, grantPro };
+export const ERRANDS = { checkAllFields, grantOperator, grantPro };
 
 export type ErrandName = keyof typeof ERRANDS;
 export type ErrandInput<Name extends ErrandName> = Parameters<(typeof ERRANDS)[Name]>[1];

@@ -50,6 +50,7 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
       directives: {
         imgSrc: PHOTO_SOURCES,
         connectSrc: PHOTO_SOURCES,
+        workerSrc: ["'self'", 'blob:'],
         upgradeInsecureRequests: null,
       },
     },

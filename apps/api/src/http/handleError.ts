@@ -1,3 +1,4 @@
+import { PhotoError, UnknownAnswerError } from '@potato/diagnosis';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { errorCode, errorMessage, notFound, Refusal, rootCause, storageFull } from '../errors.ts';
@@ -18,6 +19,10 @@ function isPassingFault(error: unknown): boolean {
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof PhotoError) return new Refusal(error.code, error.message);
+  if (error instanceof UnknownAnswerError) {
+    return new Refusal('invalid_input', 'There is no such question, or no such answer to it.');
+  }
   if (error.validationContext === 'params') return notFound('record');
   if (error.validation) {
     const problems = error.validation.map(({ instancePath, message }) =>

@@ -20,7 +20,7 @@ export const retryHeadersSchema = z.looseObject({
 export function retryKeyOf(
   headers: z.infer<typeof retryHeadersSchema>,
   content: string | Buffer,
-): string | null {
+): string | undefined {
   const key = headers['idempotency-key'];
-  return key ? sha256(key, content) : null;
+  return key ? sha256(key, content) : undefined;
 }

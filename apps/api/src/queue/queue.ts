@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { EventEmitter } from 'node:events';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -17,11 +16,9 @@ interface SendOptions extends Pick<PgBoss.SendOptions, 'singletonKey' | 'startAf
 }
 
 const insideTransaction = (tx: Database): PgBoss.Db => ({
-  async executeSql(text, values) {
-    const chunks = text
-      .split(/\$(\d+)/)
-      .map((part, at) => (at % 2 ? sql.param(values[Number(part) - 1] ?? null) : sql.raw(part)));
-    return (await tx.execute(sql.join(chunks))) as { rows: unknown[] };
+  async executeSql(sql, params) {
+    const query = tx._.session.prepareQuery({ sql, params }, undefined, undefined, false);
+    return (await query.execute()) as { rows: unknown[] };
   },
 });
 

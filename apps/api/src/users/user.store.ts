@@ -16,9 +16,14 @@ export const presentUser = (user: UserRow): User => ({
   createdAt: user.createdAt.toISOString(),
 });
 
+const selectUser = (db: Database, id: string) => db.select().from(users).where(eq(users.id, id));
+
+export const getUser = async (db: Database, id: string): Promise<UserRow> =>
+  found(await selectUser(db, id), 'user');
+
 /** Makes other changes to this user's quota wait. Lock the user before any of their rows. */
 export const lockUser = async (tx: Database, id: string): Promise<UserRow> =>
-  found(await tx.select().from(users).where(eq(users.id, id)).for('no key update'), 'user');
+  found(await selectUser(tx, id).for('no key update'), 'user');
 
 export async function findOrCreateUser(db: Database, authId: string, locale?: Locale) {
   const rows = await db

@@ -1,8 +1,9 @@
 import { ANALYSIS_STATUSES, LABELS, REJECT_REASONS, SCOPES, STAGES, URGENCIES } from '@potato/core';
-import type { Evidence, Verdict } from '@potato/diagnosis';
+import type { Evidence, RankedCause, Verdict } from '@potato/diagnosis';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  date,
   index,
   integer,
   jsonb,
@@ -15,8 +16,6 @@ import {
 import { createdAt, instant, primaryId } from '../columns.ts';
 import { fields } from './fields.table.ts';
 import { ownerId } from './users.table.ts';
-
-export type RankedCause = Verdict['findings'][number];
 
 export const analyses = pgTable(
   'analyses',
@@ -42,6 +41,8 @@ export const analyses = pgTable(
     urgency: text({ enum: URGENCIES }),
     previous: jsonb().$type<RankedCause>(),
     takenAt: instant().notNull(),
+    /** That day on the grower's own clock, which stands in where no field gives a time zone. */
+    takenOn: date().notNull().defaultNow(),
     createdAt: createdAt(),
   },
   (table) => [

@@ -1,0 +1,28 @@
+import type { Context } from '../context.ts';
+import { untilEvent } from '../untilEvent.ts';
+import { getCase, isSettled, type StoredCase } from './analysis.store.ts';
+
+/** This process announces what it finishes, so only another's work has to be looked for. */
+const SHARED_DATABASE_POLL_MS = 300;
+
+/** The analysis once it has an outcome, or as it stands when the time is up or the server stops. */
+export async function awaitSettled(
+  { db, settings, settled, stopping }: Context,
+  userId: string,
+  id: string,
+  patienceMs: number,
+): Promise<StoredCase> {
+  const deadline = Date.now() + patienceMs;
+  const pollMs = settings.DATABASE_URL ? SHARED_DATABASE_POLL_MS : patienceMs;
+  for (;;) {
+    const leftMs = deadline - Date.now();
+    const news = untilEvent(settled, id, Math.max(0, Math.min(leftMs, pollMs)), stopping);
+    try {
+      const stored = await getCase(db, userId, id);
+      if (isSettled(stored.analysis) || leftMs <= 0 || stopping.aborted) return stored;
+      await news.done;
+    } finally {
+      news.cancel();
+    }
+  }
+}
