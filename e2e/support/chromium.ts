@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function launchChromium() {
+  const executablePath = process.env
+    .PATH!.split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    .find(existsSync);
+  if (!executablePath) throw new Error(`The browser tests need one of ${NAMES} on PATH.`);
+  return chromium.launch({ executablePath });
+}
