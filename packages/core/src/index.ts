@@ -10,3 +10,8 @@ export * from './api/history.schema.ts';
 export * from './api/user.schema.ts';
 export * from './foldText.ts';
 export * from './units.ts';
+export * from './days.ts';
+export * from './growth.ts';
+export * from './marks.ts';
+export * from './risks.ts';
+export * from './formatLocales.ts';

@@ -26,7 +26,7 @@ export const fieldInputSchema = z.object({
   lat: latitudeSchema,
   lon: longitudeSchema,
   regionLabel: z.string().trim().max(200).optional(),
-  plantingDate: daySchema,
+  plantingDate: daySchema.regex(/^20/, 'The year must be between 2000 and 2099'),
   stage: z.enum(STAGES),
   variety: z.string().trim().max(60).nullish(),
   areaHa: z.union([z.number(), typedAreaSchema]).pipe(z.number().positive().max(100_000)).nullish(),
