@@ -27,7 +27,7 @@ const inTurn = pLimit(2);
 export interface Upload {
   photo: Buffer;
   scope: Scope;
-  fieldId?: string;
+  fieldId: string | null;
   takenAt: Date;
   takenOn: string;
   retryKey?: string;

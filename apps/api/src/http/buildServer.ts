@@ -62,6 +62,10 @@ export async function buildServer(context: Context): Promise<FastifyInstance> {
       exposedHeaders: ['retry-after'],
     });
   }
+  // An unknown route is turned down before its body is read.
+  server.addHook('onRequest', async (request, reply) => {
+    if (request.is404) handleUnknownRoute(request, reply);
+  });
   await describeApi(server);
   await server.register(async (api) => {
     guardAccess(api, context.db);

@@ -8,6 +8,10 @@ const ERROR_REPLIES = {
   '5xx': errorSchema.describe('The server could not do it; see Retry-After'),
 };
 
+/** An empty query parameter counts as left out. */
+const allowEmptyQueries = (_key: string, node: { in?: unknown } | null) =>
+  node?.in === 'query' ? { ...node, allowEmptyValue: true } : node;
+
 /** Publishes the routes that are registered after this, with who may call them and how they fail. */
 export async function describeApi(server: FastifyInstance): Promise<void> {
   await server.register(swagger, {
@@ -29,5 +33,7 @@ export async function describeApi(server: FastifyInstance): Promise<void> {
       });
     },
   });
-  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  server.get('/openapi.json', { schema: { hide: true } }, async () =>
+    JSON.parse(JSON.stringify(server.swagger(), allowEmptyQueries)),
+  );
 }

@@ -15,10 +15,13 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+const MAX_AREA_HA = 100_000;
+
 /** Growers type "1,5" as readily as "1.5". */
 const typedAreaSchema = z
   .string()
   .trim()
+  .meta({ pattern: '^(?=.*[1-9])[0-9]{0,5}([.,][0-9]+)?$' })
   .transform((area) => Number(area.replace(',', '.')));
 
 export const fieldInputSchema = z.object({
@@ -29,7 +32,10 @@ export const fieldInputSchema = z.object({
   plantingDate: daySchema.regex(/^20/, 'The year must be between 2000 and 2099'),
   stage: z.enum(STAGES),
   variety: z.string().trim().max(60).nullish(),
-  areaHa: z.union([z.number(), typedAreaSchema]).pipe(z.number().positive().max(100_000)).nullish(),
+  areaHa: z
+    .union([z.number().meta({ exclusiveMinimum: 0, maximum: MAX_AREA_HA }), typedAreaSchema])
+    .pipe(z.number().positive().max(MAX_AREA_HA))
+    .nullish(),
 });
 export type FieldInput = z.infer<typeof fieldInputSchema>;
 

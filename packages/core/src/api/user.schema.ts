@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LOCALES, UNITS } from '../catalogue.ts';
 import { instantSchema } from './common.schema.ts';
 
-const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 
 export const codeRequestSchema = z.object({
   email: emailSchema,

@@ -28,9 +28,12 @@ export const uploadSchema = z.object({
       description: 'JPEG, PNG, WebP or HEIC; 4 MB at most',
     }),
   scope: z.enum(SCOPES),
-  fieldId: z.guid().optional(),
+  fieldId: z.union([z.guid(), z.literal('')], "Give a field's id").optional(),
   takenAt: z
-    .union([instantSchema, daySchema], 'Give a date, or a date and time with its offset')
+    .union(
+      [instantSchema, daySchema, z.literal('')],
+      'Give a date, or a date and time with its offset',
+    )
     .optional(),
 });
 
@@ -46,7 +49,7 @@ async function readFile(part: MultipartFile): Promise<Buffer> {
   return bytes;
 }
 
-/** Puts the form's parts where `uploadSchema` checks them. An empty text part counts as left out. */
+/** Puts the form's parts where `uploadSchema` checks them. */
 export async function readUpload(request: FastifyRequest): Promise<void> {
   if (!request.isMultipart()) {
     throw new Refusal('invalid_input', 'Send the photo and its scope as multipart/form-data.');
@@ -55,7 +58,7 @@ export async function readUpload(request: FastifyRequest): Promise<void> {
   try {
     for await (const part of request.parts()) {
       const value = part.type === 'file' ? await readFile(part) : String(part.value).trim();
-      if (value !== '') parts.set(part.fieldname, value);
+      parts.set(part.fieldname, value);
     }
   } catch (error) {
     if (error instanceof Refusal || errorCode(error) === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();

@@ -27,7 +27,12 @@ export const uploadRoutes: Routes = async (api, { context }) => {
     },
     async ({ user, headers, body }) => {
       const retryKey = retryKeyOf(headers, body.photo);
-      const upload = { ...body, ...photoTime(body.takenAt), retryKey };
+      const upload = {
+        ...body,
+        ...photoTime(body.takenAt),
+        fieldId: body.fieldId || null,
+        retryKey,
+      };
       const id = await acceptUpload(context, user.id, upload);
       const stored = await awaitSettled(context, user.id, id, PATIENCE_MS);
       return presentAnalysis(context.diagnoser, stored, user);
