@@ -11,3 +11,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('../services/secrets', () => {
+  const keychain = new Map<string, string>();
+  return {
+    secrets: {
+      getItem: async (key: string) => keychain.get(key) ?? null,
+      setItem: async (key: string, value: string) => keychain.set(key, value),
+      removeItem: async (key: string) => keychain.delete(key),
+    },
+  };
+});

@@ -25,4 +25,4 @@ export function LanguagePicker({ onChange }: { onChange: (locale: Locale) => voi
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '45%' } });

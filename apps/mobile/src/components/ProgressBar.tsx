@@ -18,7 +18,7 @@ export function ProgressBar({ share, label }: { share: number; label: string }) 
       {Array.from({ length: BLOCKS }, (_, index) => (
         <View
           key={index}
-          style={[styles.block, index < Math.round(share * BLOCKS) && styles.full]}
+          style={[styles.block, index < Math.floor(share * BLOCKS) && styles.full]}
         />
       ))}
     </View>

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
   tape: {
     position: 'absolute',
     top: -2,
-    left: -16,
+    left: -12,
     width: 58,
     height: 18,
     backgroundColor: colors.tape,

@@ -1,9 +1,10 @@
+import { FORMAT_LOCALES } from '@potato/core';
 import { parseISO } from 'date-fns';
 import { useLocale } from './useLocale.ts';
 
 /** Dates and numbers in the app's language. Dates are ISO days or instants. */
 export function useFormat() {
-  const locale = useLocale();
+  const locale = FORMAT_LOCALES[useLocale()];
   const dateAs = (options: Intl.DateTimeFormatOptions) => (iso: string) =>
     new Intl.DateTimeFormat(locale, options).format(parseISO(iso));
 

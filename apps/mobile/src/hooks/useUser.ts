@@ -1,8 +1,9 @@
 import type { User } from '@potato/core';
 import { useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
-import { createContext, use, useLayoutEffect } from 'react';
+import { createContext, use, useEffect, useLayoutEffect } from 'react';
 import { fetchUser } from '../../services/auth.api.ts';
+import { onQuotaExceeded } from '../../services/client.ts';
 import { setUser } from '../../services/session.store.ts';
 import { queryKeys } from './queryKeys.ts';
 
@@ -17,7 +18,7 @@ export function useUser(): User {
 /** Keeps the stored user fresh, and the app in that user's language. */
 export function useUserSync(): void {
   const { locale } = useUser();
-  useQuery({
+  const { refetch } = useQuery({
     queryKey: queryKeys.user,
     queryFn: async () => {
       const user = await fetchUser();
@@ -26,5 +27,7 @@ export function useUserSync(): void {
     },
     meta: { persist: false },
   });
+  // A 402 means that the stored plan or quota is out of date.
+  useEffect(() => onQuotaExceeded(() => void refetch()), [refetch]);
   useLayoutEffect(() => void i18next.changeLanguage(locale), [locale]);
 }

@@ -15,7 +15,7 @@ export const common = {
   step: 'Step {{step}} of {{steps}}',
   noField: 'No field',
   notSure: 'Not sure',
-  notSureMaybe: 'Not sure: maybe {{name}}',
+  notSureMaybe: 'Not sure. Suspect: {{name}}',
   weatherCredit: 'Weather data by Open-Meteo.com',
   tabs: {
     Diagnose: 'Diagnose',

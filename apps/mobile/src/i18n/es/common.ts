@@ -15,7 +15,7 @@ export const common = {
   step: 'Paso {{step}} de {{steps}}',
   noField: 'Sin lote',
   notSure: 'No está claro',
-  notSureMaybe: 'No está claro: quizá {{name}}',
+  notSureMaybe: 'No está claro. Sospecha: {{name}}',
   weatherCredit: 'Datos del tiempo de Open-Meteo.com',
   tabs: {
     Diagnose: 'Diagnóstico',

@@ -15,7 +15,7 @@ export const common = {
   step: 'Passo {{step}} de {{steps}}',
   noField: 'Sem talhão',
   notSure: 'Não está claro',
-  notSureMaybe: 'Não está claro: talvez {{name}}',
+  notSureMaybe: 'Não está claro. Suspeita: {{name}}',
   weatherCredit: 'Dados do tempo de Open-Meteo.com',
   tabs: {
     Diagnose: 'Diagnóstico',

@@ -1,12 +1,14 @@
 import type { MessageInput } from '@potato/core';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header.tsx';
+import { Notice } from '../../components/Notice.tsx';
 import { Screen } from '../../components/Screen.tsx';
 import { NoDataState, OfflineNotice } from '../../components/States.tsx';
 import { useAnalysis } from '../../hooks/useAnalysis.ts';
 import { useConversation, useSendMessage } from '../../hooks/useConversation.ts';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen.ts';
 import { useOnline } from '../../hooks/useOnline.ts';
+import { errorText } from '../../i18n/errorText.ts';
 import type { StackProps } from '../../navigation/routes.ts';
 import { Composer } from './Composer.tsx';
 import { ContextChips } from './ContextChips.tsx';
@@ -48,6 +50,9 @@ export function ChatScreen({ route, navigation }: StackProps<'Chat'>) {
       footer={
         <>
           <OfflineNotice text={t('chat.offline')} />
+          {online && delivery.error && (
+            <Notice tone="error" text={`${t('chat.notSent')} ${errorText(delivery.error)}`} />
+          )}
           {online && !typing && (
             <ContextChips
               disabled={disabled}
@@ -66,8 +71,8 @@ export function ChatScreen({ route, navigation }: StackProps<'Chat'>) {
       {finding && !typing && <CurrentFinding finding={finding} onPress={navigation.goBack} />}
       <Thread
         conversation={query.data}
-        outgoing={delivery.isSuccess ? undefined : delivery.variables}
-        failure={delivery.error}
+        outgoing={delivery.isPending ? delivery.variables : undefined}
+        typing={typing}
         disabled={disabled}
         onSend={send}
       />

@@ -2,32 +2,38 @@ import type { Conversation, MessageInput, Question } from '@potato/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { space } from '../../../constants/layout.ts';
 import { AnswerOptions, type Option } from '../../components/AnswerOptions.tsx';
-import { Button } from '../../components/Button.tsx';
-import { Notice } from '../../components/Notice.tsx';
 import { screenStyles } from '../../components/Screen.tsx';
 import { Text } from '../../components/Text.tsx';
-import { errorText } from '../../i18n/errorText.ts';
 import { GrowerMessage, Reply } from './Messages.tsx';
 import { styles } from './styles/chat.styles.ts';
 import { TakenFacts } from './TakenFacts.tsx';
 
+/** Keeps a one-line message in view above the reply to it. */
+const LAST_BUBBLE_HEIGHT = 66;
+
 interface Props {
   conversation: Conversation;
-  /** The message that is on its way, or that failed. */
+  /** The message that is on its way. */
   outgoing?: MessageInput;
-  failure: Error | null;
+  typing: boolean;
   disabled: boolean;
   onSend: (message: MessageInput) => void;
 }
 
-export function Thread({ conversation, outgoing, failure, disabled, onSend }: Props) {
+export function Thread({ conversation, outgoing, typing, disabled, onSend }: Props) {
   const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
   const { messages, question, facts } = conversation;
   const latest = messages.at(-1);
-  const opening = messages.length === 1;
+  const latestTop = useRef(0);
+
+  /** A long reply is read from its first line, so the thread stops there, not at its end. */
+  function showLatest() {
+    if (outgoing || (messages.length === 1 && !typing)) return;
+    const needsRoom = typing || question?.options.some(({ pattern }) => pattern);
+    scroll.current?.scrollTo({ y: latestTop.current - (needsRoom ? 0 : LAST_BUBBLE_HEIGHT) });
+  }
 
   const answer = ({ id }: Question, { value }: Option, text: string) =>
     onSend({ text, contextTags: [], answer: { questionId: id, value } });
@@ -36,6 +42,7 @@ export function Thread({ conversation, outgoing, failure, disabled, onSend }: Pr
     <ScrollView
       ref={scroll}
       tabIndex={0}
+      onLayout={showLatest}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={screenStyles.content}
@@ -57,15 +64,15 @@ export function Thread({ conversation, outgoing, failure, disabled, onSend }: Pr
           ),
         )}
 
-      {/* A long reply is read from its first line, so the thread stops there, not at its end. */}
       {latest && (
         <View
           key={latest.id}
           aria-live="polite"
           style={styles.turn}
-          onLayout={({ nativeEvent }) =>
-            opening || scroll.current?.scrollTo({ y: nativeEvent.layout.y - space.xl })
-          }
+          onLayout={({ nativeEvent }) => {
+            latestTop.current = nativeEvent.layout.y;
+            showLatest();
+          }}
         >
           <Reply text={latest.text} />
           {question && !outgoing && (
@@ -79,24 +86,9 @@ export function Thread({ conversation, outgoing, failure, disabled, onSend }: Pr
       )}
 
       {outgoing ? (
-        <View
-          key={String(failure)}
-          style={styles.turn}
-          onLayout={() => scroll.current?.scrollToEnd()}
-        >
+        <View style={styles.turn} onLayout={() => scroll.current?.scrollToEnd()}>
           <GrowerMessage message={outgoing} />
-          {failure ? (
-            <Notice tone="error" text={`${t('chat.notSent')} ${errorText(failure)}`}>
-              <Button
-                variant="outlined"
-                label={t('common.retry')}
-                disabled={disabled}
-                onPress={() => onSend(outgoing)}
-              />
-            </Notice>
-          ) : (
-            <Reply thinking text={t('chat.thinking')} />
-          )}
+          <Reply thinking text={t('chat.thinking')} />
         </View>
       ) : (
         <TakenFacts

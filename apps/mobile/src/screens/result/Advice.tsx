@@ -15,7 +15,9 @@ export function Advice({ finding }: { finding: Finding }) {
       <Points icon="hand-left" color="danger" title={t('result.avoid')} points={[finding.avoid]} />
       <Points icon="search" title={t('result.confirm')} points={[finding.confirm]} />
       <Points icon="calendar" title={t('result.lookAgain')} points={[finding.lookAgain]} />
-      <Points icon="leaf" title={t('result.recovery')} points={[finding.recovery]} />
+      {finding.label !== 'healthy' && (
+        <Points icon="leaf" title={t('result.recovery')} points={[finding.recovery]} />
+      )}
       <Points
         icon="help-circle"
         color="warning"

@@ -1,4 +1,5 @@
 import { FREE_CONVERSATIONS, LOW_CONFIDENCE, type Analysis, type Finding } from '@potato/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -57,10 +58,11 @@ export function Diagnosed({ analysis, finding }: { analysis: Analysis; finding: 
   const { previous } = analysis;
   const share = { label: t('result.share'), onPress: () => setSharing(true) };
 
-  // An answer further down may change the verdict, which must not go unseen.
+  // A tapped answer or the chat may change the verdict, which must not go unseen.
+  const focused = useIsFocused();
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
-  }, [finding.name, finding.urgency]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [focused, finding.name, finding.urgency]);
 
   return (
     <Screen
@@ -90,7 +92,7 @@ export function Diagnosed({ analysis, finding }: { analysis: Analysis; finding: 
       )}
       {finding.reporting !== null && <Notice tone="warning" icon="flag" text={finding.reporting} />}
       <OfflineNotice />
-      <QuickQuestions analysis={analysis} />
+      <QuickQuestions key={String(focused)} analysis={analysis} />
       <Advice finding={finding} />
       <Reasons analysis={analysis} finding={finding} />
       <Alternatives findings={analysis.findings.slice(1, 3)} />

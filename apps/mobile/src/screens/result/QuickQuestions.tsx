@@ -6,8 +6,10 @@ import { AnswerOptions } from '../../components/AnswerOptions.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { Potato } from '../../components/PixelArt.tsx';
 import { Text } from '../../components/Text.tsx';
+import { showToast } from '../../components/Toast.tsx';
 import { useAnswerQuestion } from '../../hooks/useAnalysis.ts';
 import { errorText } from '../../i18n/errorText.ts';
+import { findingName } from '../../i18n/findingName.ts';
 import { styles } from './styles/result.styles.ts';
 
 /** What only the grower can know. An answered question stays, so that a slip can be put right. */
@@ -26,11 +28,19 @@ export function QuickQuestions({ analysis }: { analysis: Analysis }) {
   ];
   if (questions.length === 0) return null;
 
+  function tellOutcome({ findings: [first] }: Analysis) {
+    if (!first) return;
+    showToast(t('result.noted', { name: findingName(first), confidence: first.confidence }));
+  }
+
   function choose(questionId: string, value: string) {
     const before = given;
     setEarlier(questions);
     setGiven({ ...given, [questionId]: value });
-    answer.mutate({ questionId, value }, { onError: () => setGiven(before) });
+    answer.mutate(
+      { questionId, value },
+      { onSuccess: tellOutcome, onError: () => setGiven(before) },
+    );
   }
 
   return (

@@ -11,8 +11,8 @@ import { findingName } from '../../i18n/findingName.ts';
 import { ResultPhoto } from './ResultPhoto.tsx';
 import { styles } from './styles/result.styles.ts';
 
-/** Longer names take a smaller size, so that the first action stays in view. */
-const LONGEST_DISPLAY_NAME = 14;
+/** A longer name or word takes a smaller size, so that it neither breaks nor hides the action. */
+const fitsLarge = (name: string) => name.length <= 14 && !/\S{11}/.test(name);
 
 /** What it is, how sure, how urgent and what to do first: all without scrolling. */
 export function Summary({ analysis, finding }: { analysis: Analysis; finding: Finding }) {
@@ -35,7 +35,7 @@ export function Summary({ analysis, finding }: { analysis: Analysis; finding: Fi
             )}
             <Text
               role="heading"
-              variant={name.length > LONGEST_DISPLAY_NAME ? 'heading' : 'display'}
+              variant={fitsLarge(name) ? 'display' : 'heading'}
               color="text"
               testID="finding-name"
             >

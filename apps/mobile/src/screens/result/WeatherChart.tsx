@@ -32,6 +32,7 @@ export function WeatherChart({ days }: { days: ChartDay[] }) {
   const [coldest, hottest] = [Math.min(...readings), Math.max(...readings)];
   const depthOf = (celsius: number) =>
     ((hottest - celsius) / (hottest - coldest || 1)) * PLOT_HEIGHT;
+  const freezes = coldest < 0;
   const roomy = days.length <= MOST_LABELLED_DAYS;
   const coldestDay = days.findLast(({ tMin }) => tMin === coldest);
   const hottestDay = days.findLast(({ tMax }) => tMax === hottest);
@@ -71,7 +72,7 @@ export function WeatherChart({ days }: { days: ChartDay[] }) {
     <View style={styles.chart}>
       <Text variant="strong">{t('result.chart.title', { units })}</Text>
       <View accessible role="img" aria-label={days.map(inWords).join('; ')} style={styles.plot}>
-        {coldest < 0 && hottest > 0 && <View style={[styles.freezing, { top: depthOf(0) }]} />}
+        {freezes && <View style={[styles.freezing, { top: depthOf(Math.min(0, hottest)) }]} />}
         {days.map((day) => (
           <View key={day.date} style={styles.day}>
             {drawDay(day)}
@@ -85,6 +86,14 @@ export function WeatherChart({ days }: { days: ChartDay[] }) {
         <Text variant="label">{format.day(first.date)}</Text>
         <Text variant="label">{format.day(last.date)}</Text>
       </Row>
+      {freezes && (
+        <Row>
+          <View style={styles.swatch} />
+          <Text variant="small">
+            {t('result.chart.freezing', { temperature: formatTemperature(0, units) })}
+          </Text>
+        </Row>
+      )}
       {(['frost', 'heat'] as const)
         .filter((mark) => days.some((day) => day.mark === mark))
         .map((mark) => (

@@ -23,6 +23,7 @@ export const styles = StyleSheet.create({
     bottom: 0,
     backgroundColor: colors.infoTint,
   },
+  swatch: { width: 16, height: 16, backgroundColor: colors.infoTint },
   day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: space.xs },
   range: { position: 'absolute', width: 40, alignItems: 'center' },
   bar: { width: 8, minHeight: 4 },
