@@ -51,7 +51,8 @@ async function stageOfField(db: Database, userId: string, { fieldId }: Upload) {
   return found(rows, 'field').stage;
 }
 
-async function refuseOnBacklog(db: Database, userId: string): Promise<void> {
+/** How many of the user's photos are waiting; refuses when there are too many. */
+async function checkBacklog(db: Database, userId: string): Promise<number> {
   const rows = await db
     .select({
       all: sql`count(*)`.mapWith(Number),
@@ -70,6 +71,7 @@ async function refuseOnBacklog(db: Database, userId: string): Promise<void> {
   if (all >= MAX_BACKLOG.server) {
     throw new Refusal('overloaded', 'Too many photos are waiting.', BACKLOG_RETRY_SECONDS);
   }
+  return own;
 }
 
 /** The photo reaches the disk first; then the quota, the analysis and its job commit as one. */
@@ -80,7 +82,8 @@ async function store(context: Context, user: UserRow, upload: Upload): Promise<s
   const photo = { userId, analysisId: id };
 
   const stage = await stageOfField(db, userId, upload);
-  await refuseOnBacklog(db, userId);
+  // One grower's single photo goes ahead of the rest of another's batch.
+  const priority = -(await checkBacklog(db, userId));
   if (!isPro(user)) await countUse(db, 'freeUploads', userId);
   const jpeg = await cleanPhoto(upload.photo);
   await discardPhotosLater(context, photo);
@@ -95,7 +98,7 @@ async function store(context: Context, user: UserRow, upload: Upload): Promise<s
       await tx
         .insert(analyses)
         .values({ id, userId, fieldId, retryKey, scope, stage, takenAt, takenOn, countedAsFree });
-      await queue.send(analyseJob, { analysisId: id }, { tx });
+      await queue.send(analyseJob, { analysisId: id }, { tx, priority });
       return id;
     })
     .catch(async (error: unknown) => {

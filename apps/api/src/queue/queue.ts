@@ -10,7 +10,7 @@ import type { Job } from './job.ts';
 const POLL_MS = 1000;
 const EXPIRY_CHECK_SECONDS = 5;
 
-interface SendOptions extends Pick<PgBoss.SendOptions, 'singletonKey' | 'startAfter'> {
+interface SendOptions extends Pick<PgBoss.SendOptions, 'priority' | 'singletonKey' | 'startAfter'> {
   /** The job is stored with this transaction, or not at all. Call `wake` after the commit. */
   tx?: Database;
 }
