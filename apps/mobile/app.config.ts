@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const ground = '#FAFFF0';
 const appId = 'org.potatodiagnosis.app';
+const mapKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 const config: ExpoConfig = {
   name: 'Potato Diagnosis',
@@ -16,10 +17,13 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/potato.png', backgroundColor: ground },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: ground },
+  extra: { hasMapKey: mapKey !== undefined },
   plugins: [
     'expo-font',
     'expo-localization',
+    'expo-notifications',
     'expo-secure-store',
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKey, iosGoogleMapsApiKey: mapKey }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

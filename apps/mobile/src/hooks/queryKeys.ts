@@ -11,4 +11,10 @@ export const queryKeys = {
   conversation: (id: string) => ['conversation', id],
   catalogue: ['catalogue'],
   photo: (path: string) => ['photo', path],
+  outlook: (fieldId: string) => ['fields', fieldId, 'outlook'],
+  places: (search: string) => ['places', search],
+  service: ['service'],
+  pushToken: ['pushToken'],
+  deletions: ['deletions'],
+  admin: ['admin'],
 } as const;

@@ -4,7 +4,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../constants/colors.ts';
 import { onQuotaExceeded } from '../../services/client.ts';
+import { PushNotice } from '../components/PushNotice.tsx';
+import { useDeletionDelivery } from '../hooks/useDeletions.ts';
+import { useHistoryCache } from '../hooks/useHistory.ts';
 import { useQueueDelivery } from '../hooks/usePhotoQueue.ts';
+import { usePushDelivery } from '../hooks/usePush.ts';
 import { useUserSync } from '../hooks/useUser.ts';
 import { AdminScreen } from '../screens/admin/AdminScreen.tsx';
 import { ChatScreen } from '../screens/chat/ChatScreen.tsx';
@@ -26,6 +30,9 @@ export function RootStack() {
   const { t } = useTranslation();
   useUserSync();
   useQueueDelivery();
+  usePushDelivery();
+  useDeletionDelivery();
+  useHistoryCache();
   useEffect(() => onQuotaExceeded(() => navigationRef.navigate('Paywall')), []);
 
   return (
@@ -34,6 +41,7 @@ export function RootStack() {
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
+      <PushNotice />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen

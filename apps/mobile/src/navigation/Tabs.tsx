@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSessionStore } from '../../services/session.store.ts';
+import { useUnreadCount } from '../hooks/useAlerts.ts';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen.tsx';
 import { DiagnoseScreen } from '../screens/diagnose/DiagnoseScreen.tsx';
 import { FieldsScreen } from '../screens/fields/FieldsScreen.tsx';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
   const justSignedIn = useSessionStore((state) => state.justSignedIn);
+  const unread = useUnreadCount();
   return (
     <Tab.Navigator
       initialRouteName={justSignedIn ? 'Fields' : 'Diagnose'}
@@ -20,7 +22,7 @@ export function Tabs() {
     >
       <Tab.Screen name="Diagnose" component={DiagnoseScreen} />
       <Tab.Screen name="Fields" component={FieldsScreen} />
-      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} options={{ tabBarBadge: unread }} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

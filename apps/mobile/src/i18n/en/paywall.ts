@@ -1,0 +1,22 @@
+export const paywall = {
+  title: 'Potato Pro',
+  analyses: 'Unlimited analyses',
+  chats: 'Unlimited chats',
+  freeHas: 'The free plan has {{free}}',
+  alwaysFree: 'Weather alerts, your history and the questions on a result are always free.',
+  period: 'How long',
+  periods: {
+    month: 'Monthly',
+    year: 'Yearly',
+  },
+  buy: 'Get Pro',
+  restore: 'Restore a purchase',
+  declined: 'The payment did not go through. Your plan has not changed.',
+  nothingToRestore: 'No current purchase was found for this account.',
+  testStore: 'This is a test store. Nothing is charged.',
+  decline: 'Try a failed payment',
+  notOnSale: 'Pro is not on sale here. Whoever runs this service can give it to you.',
+  active: 'You have Pro',
+  until: 'Unlimited analyses and chats until {{date}}',
+  carryOn: 'Carry on',
+};
