@@ -4,8 +4,7 @@ import { memoize, once } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliDecompress } from 'node:zlib';
-
-const NEWLINE = 0x0a;
+import { MarkedLines } from './markedLines.ts';
 
 export interface State {
   country: string;
@@ -40,34 +39,26 @@ export const loadStates = once(
 );
 
 /** One line for each town, the largest first: `lat⇥lon⇥state⇥population⇥name⇥|key|key|~sound~`. */
-export const loadTownLines = once(() => unpack('towns.tsv.br'));
+export const loadTownLines = once(async () => new MarkedLines(await unpack('towns.tsv.br')));
 
-/** Searching the bytes as they are needs no index to build, and no object for each town. */
 export function* townsHolding(
-  lines: Buffer,
+  lines: MarkedLines,
   states: State[],
   text: string,
   inState?: Set<State>,
 ): Generator<Town> {
-  const needle = Buffer.from(text);
-  for (let hit = lines.indexOf(needle); hit >= 0;) {
-    const start = lines.lastIndexOf(NEWLINE, hit) + 1;
-    const end = lines.indexOf(NEWLINE, hit + 1);
-    const [lat, lon, stateAt, population, name = '', keys = ''] = lines
-      .toString('utf8', start, end)
-      .split('\t');
+  for (const line of lines.holding(text)) {
+    const [lat, lon, stateAt, population, name = '', keys = ''] = line.split('\t');
     const state = states[Number(stateAt)];
-    if (state && (inState?.has(state) ?? true)) {
-      yield {
-        name,
-        keys: keys.split('|').slice(1, -1),
-        state,
-        lat: Number(lat),
-        lon: Number(lon),
-        population: Number(population),
-      };
-    }
-    hit = lines.indexOf(needle, end);
+    if (!state || (inState && !inState.has(state))) continue;
+    yield {
+      name,
+      keys: keys.split('|').slice(1, -1),
+      state,
+      lat: Number(lat),
+      lon: Number(lon),
+      population: Number(population),
+    };
   }
 }
 

@@ -8,6 +8,7 @@ import {
   type State,
   type Town,
 } from './gazetteer.ts';
+import type { MarkedLines } from './markedLines.ts';
 import { readingsOf, type Reading } from './readingsOf.ts';
 import { soundKey } from './searchKey.ts';
 
@@ -23,7 +24,7 @@ const STATE_WEIGHT = 0.03;
 
 interface Search {
   states: State[];
-  lines: Buffer;
+  lines: MarkedLines;
   locale: Locale;
 }
 
