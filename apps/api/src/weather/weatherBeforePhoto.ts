@@ -1,5 +1,6 @@
 import { daysBetween, shiftDay, type DailyWeather } from '@potato/core';
 import type { Evidence, PastDay } from '@potato/diagnosis';
+import { pick } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Backend } from '../context.ts';
 import type { FieldRow } from '../db/tables/fields.table.ts';
@@ -14,19 +15,33 @@ const PATIENCE_MS = 1500;
 const SHORT_PATIENCE_MS = 200;
 const REMEMBER_MS = 60_000;
 
+const EVIDENCE_READINGS = [
+  'tMin',
+  'tMax',
+  'humidityAvg',
+  'precipMm',
+  'windMaxKmh',
+  'windDirection',
+] as const;
+
 export type FieldWeather = Pick<Evidence, 'takenOn' | 'weather' | 'coarseLocation'>;
 
 /** Photos come in batches from one field, which share one request and one wait. */
 const recentRequests = new Map<string, Promise<DailyWeather[]>>();
 const overdueRequests = new Set<Promise<unknown>>();
 
-function fetchBriefly(backend: Backend, field: FieldRow, from: string): Promise<DailyWeather[]> {
+function fetchBriefly(
+  backend: Backend,
+  field: FieldRow,
+  from: string,
+  until: string,
+): Promise<DailyWeather[]> {
   const key = [field.id, field.lat, field.lon, from].join();
   const remembered = recentRequests.get(key);
   if (remembered) return remembered;
 
   const request = new WeatherSource(backend)
-    .fetchDays([{ ...field, from }], field.timeZone)
+    .fetchDays([{ ...field, from }], field.timeZone, until)
     .then(([days = []]) => days);
   const patience = overdueRequests.size > 0 ? SHORT_PATIENCE_MS : PATIENCE_MS;
   const inTime = Promise.race([request, sleep(patience, null, { ref: false })]).then((days) => {
@@ -44,23 +59,12 @@ function fetchBriefly(backend: Backend, field: FieldRow, from: string): Promise<
 
 /** Of a day that is not over, only the night is a record, and only if it was fetched after that night. */
 function recordOf(days: DailyWeather[], takenOn: string, lastNight: string | null): PastDay[] {
-  return days.flatMap(
-    ({
-      date,
-      isForecast,
-      tMin,
-      tMax,
-      humidityAvg,
-      precipMm,
-      windMaxKmh,
-      windDirection,
-    }): PastDay[] => {
-      const daysAgo = daysBetween(date, takenOn);
-      if (daysAgo < 0) return [];
-      if (isForecast) return date === lastNight && tMin !== null ? [{ daysAgo, tMin }] : [];
-      return [{ daysAgo, tMin, tMax, humidityAvg, precipMm, windMaxKmh, windDirection }];
-    },
-  );
+  return days.flatMap((day): PastDay[] => {
+    const { date, isForecast, tMin } = day;
+    const daysAgo = daysBetween(date, takenOn);
+    if (!isForecast) return [{ daysAgo, ...pick(day, EVIDENCE_READINGS) }];
+    return date === lastNight && tMin !== null ? [{ daysAgo, tMin }] : [];
+  });
 }
 
 /** The stored days, and where some are lacking, whatever the source gives within a moment. */
@@ -85,7 +89,7 @@ export async function weatherBeforePhoto(
   const fetched =
     isWhole || !isWeatherConnected(backend.settings)
       ? []
-      : await fetchBriefly(backend, field, from);
+      : await fetchBriefly(backend, field, from, takenOn);
 
   const days = [...stored, ...recordOf(fetched, takenOn, lastNight)];
   return {

@@ -55,8 +55,12 @@ export class WeatherSource {
     this.#stopping = stopping;
   }
 
-  /** For each site, its days up to the end of the forecast; none where the source gave nothing. */
-  async fetchDays(sites: Site[], timeZone: string): Promise<DailyWeather[][]> {
+  /** For each site, its days up to `until` or the forecast's end; none where the source gave nothing. */
+  async fetchDays(
+    sites: Site[],
+    timeZone: string,
+    until = '9999-12-31',
+  ): Promise<DailyWeather[][]> {
     if (!isWeatherConnected(this.#settings)) return sites.map(() => []);
     const today = localDay(timeZone);
     const pastDays = daysBetween(sites.map(({ from }) => from).reduce(earlierDay, today), today);
@@ -70,8 +74,14 @@ export class WeatherSource {
       },
     });
     const records = sites.map((site, at) => ({ ...site, days: recent[at] ?? [] }));
-    await this.#fillFromArchive(records, timeZone, shiftDay(today, -ARCHIVE_LAG_DAYS));
-    return records.map(({ days, from }) => days.filter(({ date }) => date >= from));
+    await this.#fillFromArchive(
+      records,
+      timeZone,
+      earlierDay(until, shiftDay(today, -ARCHIVE_LAG_DAYS)),
+    );
+    return records.map(({ days, from }) =>
+      days.filter(({ date }) => date >= from && date <= until),
+    );
   }
 
   async #fillFromArchive(

@@ -93,16 +93,14 @@ describe('a field', () => {
     stub.weather = () => ({ tMin: -2 });
     const grower = await server.signIn();
     const { id } = await addField(grower);
-    await server.db
-      .insert(analyses)
-      .values({
-        userId: grower.id,
-        fieldId: id,
-        scope: 'leaf',
-        status: 'failed',
-        countedAsFree: false,
-        takenAt: new Date(),
-      });
+    await server.db.insert(analyses).values({
+      userId: grower.id,
+      fieldId: id,
+      scope: 'leaf',
+      status: 'failed',
+      countedAsFree: false,
+      takenAt: new Date(),
+    });
     expect(await server.db.$count(alerts)).toBe(1);
     expect((await grower.delete(`/fields/${id}`)).status).toBe(204);
     expect([await server.db.$count(alerts), await server.db.$count(dailyWeather)]).toEqual([0, 0]);
