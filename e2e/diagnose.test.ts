@@ -59,8 +59,8 @@ it('acceptance 3: a black photo gets its reason and tips, and costs nothing', as
   for (const words of [rejectMessage, ...tips]) await grower.see(words);
   await grower.expectAccessible();
   await grower.tap('Take another photo');
-  await grower.page.reload();
   await grower.see('Free analyses left: 5 of 5');
+  expect((await grower.api.get('/me')).body.freeAnalysesUsed).toBe(0);
 });
 
 it('names what is wrong with a file, and sends nothing', async () => {

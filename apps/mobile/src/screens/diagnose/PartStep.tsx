@@ -5,9 +5,9 @@ import { scopeDrawings } from '../../art/scopes.ts';
 import { Button } from '../../components/Button.tsx';
 import { StepHeader } from '../../components/Header.tsx';
 import { PendingPhotos } from '../../components/PendingPhotos.tsx';
+import { PictureTile } from '../../components/PictureTile.tsx';
 import { PixelArt } from '../../components/PixelArt.tsx';
 import { Screen } from '../../components/Screen.tsx';
-import { Tappable } from '../../components/Tappable.tsx';
 import { Text } from '../../components/Text.tsx';
 import { FieldPicker } from './FieldPicker.tsx';
 import { QuotaLine } from './QuotaLine.tsx';
@@ -42,19 +42,14 @@ export function PartStep({ scope, onChangeScope, field, onChangeField, onNext }:
       </View>
       <View role="radiogroup" aria-label={t('diagnose.partTitle')} style={styles.tiles}>
         {SCOPES.map((option) => (
-          <Tappable
+          <PictureTile
             key={option}
-            role="radio"
-            aria-checked={option === scope}
+            drawing={scopeDrawings[option]}
             label={t(`common.scope.${option}`)}
+            selected={option === scope}
             onPress={() => onChangeScope(option)}
-            style={[styles.tile, option === scope && styles.selectedTile]}
-          >
-            <PixelArt drawing={scopeDrawings[option]} size={48} />
-            <Text variant="label" color="primary" centred maxFontSizeMultiplier={1.1}>
-              {t(`common.scope.${option}`)}
-            </Text>
-          </Tappable>
+            style={styles.fill}
+          />
         ))}
       </View>
       <FieldPicker field={field} onChange={onChangeField} />

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: 2,
     marginHorizontal: space.gutter,
-    marginBottom: space.xs,
+    marginBottom: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },

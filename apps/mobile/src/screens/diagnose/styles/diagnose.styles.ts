@@ -1,27 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { colors } from '../../../../constants/colors.ts';
-import { EDGE_WIDTH, radius, space } from '../../../../constants/layout.ts';
+import { radius, space } from '../../../../constants/layout.ts';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 
   tiles: { flexDirection: 'row', gap: 6 },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-    borderWidth: EDGE_WIDTH,
-    borderColor: colors.edge,
-    backgroundColor: colors.surface,
-  },
-  selectedTile: {
-    borderColor: colors.primary,
-    backgroundColor: colors.tint,
-    boxShadow: `0 0 0 1px ${colors.primary}`,
-  },
 
   fieldPicker: {
     flexDirection: 'row',
