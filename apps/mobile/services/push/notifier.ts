@@ -3,11 +3,9 @@ import type { NotificationResponse } from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import type { Notifier } from './pushGateway.ts';
+import { loadNotifications } from './systemNotifications.ts';
 
 const CHANNEL = 'weather-alerts';
-
-/** Importing it throws in Expo Go on Android, where alerts then stay in the app. */
-const load = () => import('expo-notifications').catch(() => null);
 
 let asked = false;
 
@@ -15,7 +13,7 @@ export const notifier: Notifier = {
   asksPermission: true,
 
   async allow() {
-    const system = await load();
+    const system = await loadNotifications();
     if (!system) return false;
     system.setNotificationHandler({
       handleNotification: async () => ({
@@ -39,7 +37,7 @@ export const notifier: Notifier = {
   },
 
   async show(push) {
-    const system = await load();
+    const system = await loadNotifications();
     await system?.scheduleNotificationAsync({
       identifier: push.alertId,
       content: { title: push.title, body: push.body, data: push },
@@ -48,7 +46,7 @@ export const notifier: Notifier = {
   },
 
   onOpen(handler) {
-    const subscription = load().then((system) => {
+    const subscription = loadNotifications().then((system) => {
       function open(response: NotificationResponse | null) {
         const push = pushSchema.safeParse(response?.notification.request.content.data).data;
         if (!push) return;
@@ -62,5 +60,5 @@ export const notifier: Notifier = {
     return () => void subscription.then((listener) => listener?.remove());
   },
 
-  dismissAll: async () => (await load())?.dismissAllNotificationsAsync(),
+  dismissAll: async () => (await loadNotifications())?.dismissAllNotificationsAsync(),
 };

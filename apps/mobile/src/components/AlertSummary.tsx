@@ -10,7 +10,7 @@ import { Text } from './Text.tsx';
 import { UrgencyBadge } from './UrgencyBadge.tsx';
 
 const ICONS: Record<RiskLabel, IconName> = {
-  late_blight: 'water',
+  late_blight: 'rainy',
   early_blight: 'leaf',
   frost: 'snow',
   heat_stress: 'sunny',
@@ -18,10 +18,14 @@ const ICONS: Record<RiskLabel, IconName> = {
 
 export const THUMBNAIL_SIZE = 56;
 
-/** The days that an alert is about, such as "4 Jun – 6 Jun". */
-export function useAlertDays({ validFrom, validTo }: Alert): string {
+/** Where and when, such as "North · 4 Jun – 6 Jun". */
+export function useAlertOrigin(alert: Alert, withField = false): string {
+  const { t } = useTranslation();
   const { day } = useFormat();
-  return [...new Set([validFrom, validTo])].map(day).join(' – ');
+  const days = [...new Set([alert.validFrom, alert.validTo])].map(day).join(' – ');
+  return [withField && alert.fieldName, days, hasPassed(alert) && t('alerts.passed')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function RiskTile({ alert }: { alert: Alert }) {
@@ -36,8 +40,7 @@ export function RiskTile({ alert }: { alert: Alert }) {
 /** What is coming, where, when and why; and, while there is still time, what to do. */
 export function AlertSummary({ alert, withField }: { alert: Alert; withField?: boolean }) {
   const { t } = useTranslation();
-  const days = useAlertDays(alert);
-  const passed = hasPassed(alert);
+  const origin = useAlertOrigin(alert, withField);
   return (
     <>
       <View style={styles.head}>
@@ -45,15 +48,13 @@ export function AlertSummary({ alert, withField }: { alert: Alert; withField?: b
         <View style={styles.words}>
           <Text variant="strong">{alert.title}</Text>
           <Text variant="small" color="muted">
-            {[withField && alert.fieldName, days, passed && t('alerts.passed')]
-              .filter(Boolean)
-              .join(' · ')}
+            {origin}
           </Text>
           <UrgencyBadge urgency={alert.urgency} />
         </View>
       </View>
       <Text>{alert.reason}</Text>
-      {!passed && (
+      {!hasPassed(alert) && (
         <View style={styles.advice}>
           <Text variant="label" color="primary">
             {t('alerts.advice')}

@@ -1,5 +1,5 @@
 import { isToday, parseISO } from 'date-fns';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/layout.ts';
@@ -15,6 +15,8 @@ interface Props<Item> {
   identify: (item: Item) => { id: string; createdAt: string };
   renderItem: (item: Item) => ReactElement;
   empty: ReactElement;
+  /** When this changes, the list goes back to its top. */
+  filter?: unknown;
   header?: ReactNode;
   /** Shown after the last item. */
   footer?: ReactNode;
@@ -22,20 +24,21 @@ interface Props<Item> {
 
 /** A list under "Today" and "Earlier" that draws only what is in view, and loads more at its end. */
 export function PagedList<Item>(props: Props<Item>) {
-  const { paged, identify, renderItem, empty, header, footer } = props;
+  const { paged, identify, renderItem, empty, filter, header, footer } = props;
   const { query, items, refreshIfShort, refreshFromTop } = paged;
   const { t } = useTranslation();
   const pull = usePullToRefresh(refreshFromTop);
+  const list = useRef<FlatList<Item>>(null);
   useRefreshOnReturn(refreshIfShort);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
   const sectionOf = (item?: Item) =>
     item && (isToday(parseISO(identify(item).createdAt)) ? 'today' : 'earlier');
 
   function loadMore() {
     // This cancels a refresh that is under way, rather than leave the list short.
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
+    const isBusy = query.isFetchingNextPage || query.isPlaceholderData;
+    if (query.hasNextPage && !isBusy && !query.isFetchNextPageError) void query.fetchNextPage();
   }
 
   function ending() {
@@ -47,6 +50,7 @@ export function PagedList<Item>(props: Props<Item>) {
 
   return (
     <FlatList
+      ref={list}
       data={items}
       tabIndex={0}
       keyExtractor={(item) => identify(item).id}
@@ -68,7 +72,7 @@ export function PagedList<Item>(props: Props<Item>) {
       renderItem={({ item, index }) => {
         const section = sectionOf(item);
         return (
-          <View style={styles.cell}>
+          <View style={[styles.cell, query.isPlaceholderData && styles.outgoing]}>
             {section && section !== sectionOf(items?.[index - 1]) && (
               <Text variant="heading" style={styles.section}>
                 {t(`history.${section}`)}
@@ -87,5 +91,6 @@ const styles = StyleSheet.create({
   list: { gap: 0, paddingTop: 0 },
   header: { gap: space.md },
   cell: { gap: space.sm, paddingBottom: space.sm },
+  outgoing: { opacity: 0.5 },
   section: { marginTop: space.md },
 });

@@ -3,8 +3,15 @@ import { deleteAccount, fetchService, updateUser } from '../../services/account.
 import { setUser } from '../../services/session.store.ts';
 import { signOut } from '../../services/signOut.ts';
 import { queryKeys } from './queryKeys.ts';
+import { useRefreshOnReturn } from './useRefresh.ts';
 
 export const useService = () => useQuery({ queryKey: queryKeys.service, queryFn: fetchService });
+
+/** For a screen that shows the plan, which may have run out or been granted meanwhile. */
+export function useFreshPlan(): void {
+  const queryClient = useQueryClient();
+  useRefreshOnReturn(() => queryClient.invalidateQueries({ queryKey: queryKeys.user }));
+}
 
 /** The server words its texts in the user's language and units, so all of them are fetched anew. */
 export function useUpdateUser() {

@@ -6,7 +6,7 @@ import { deleteHistoryItem } from '../../services/history.api.ts';
 import { errorCode } from '../../services/serviceError.ts';
 import { showToast, TOAST_MS } from '../components/Toast.tsx';
 import { errorText } from '../i18n/errorText.ts';
-import { recordOf } from '../screens/history/historyItem.ts';
+import { recordOf } from '../history/historyItem.ts';
 import { queryKeys } from './queryKeys.ts';
 import { useOnline } from './useOnline.ts';
 import { changeItems, type Pages } from './usePages.ts';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { fetchHistory, type HistoryFilter } from '../../services/history.api.ts';
-import { matches, recordOf } from '../screens/history/historyItem.ts';
+import { matches, recordOf } from '../history/historyItem.ts';
 import { queryKeys } from './queryKeys.ts';
 import { useIsKept } from './useDeletions.ts';
 import { usePages } from './usePages.ts';

@@ -27,26 +27,28 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         const color = selected ? 'primary' : 'muted';
         const badge = descriptors[route.key]?.options.tabBarBadge;
         return (
-          <Tappable
-            key={route.key}
-            role="tab"
-            aria-selected={selected}
-            label={t(`common.tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, selected && styles.selectedPill]}>
-              <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
-              {Boolean(badge) && (
-                <Text variant="tab" color="onPrimary" style={styles.badge}>
-                  {badge}
-                </Text>
-              )}
-            </View>
-            <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Tappable>
+          <View key={route.key} style={styles.slot}>
+            <Tappable
+              role="tab"
+              aria-selected={selected}
+              label={t(`common.tabs.${name}`)}
+              accessibilityHint={badge ? `${t('alerts.unread')}: ${badge}` : undefined}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, selected && styles.selectedPill]}>
+                <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
+              </View>
+              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Tappable>
+            {Boolean(badge) && (
+              <Text aria-hidden variant="tab" color="onPrimary" style={styles.badge}>
+                {badge}
+              </Text>
+            )}
+          </View>
         );
       })}
     </View>
@@ -60,13 +62,15 @@ const styles = StyleSheet.create({
     borderTopWidth: EDGE_WIDTH,
     borderTopColor: colors.edge,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  slot: { flex: 1 },
+  tab: { alignItems: 'center', gap: 2, paddingVertical: 6 },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
   selectedPill: { backgroundColor: colors.tint },
   badge: {
     position: 'absolute',
-    top: -2,
-    right: space.xs,
+    top: space.xs,
+    left: '56%',
+    pointerEvents: 'none',
     minWidth: 18,
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,

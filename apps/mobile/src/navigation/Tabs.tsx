@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
 import { useSessionStore } from '../../services/session.store.ts';
 import { useUnreadCount } from '../hooks/useAlerts.ts';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen.tsx';
@@ -8,6 +9,9 @@ import { HistoryScreen } from '../screens/history/HistoryScreen.tsx';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import type { TabRoutes } from './routes.ts';
 import { TabBar } from './TabBar.tsx';
+
+// In a browser this is off, and the keyboard would reach the controls of hidden tabs.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

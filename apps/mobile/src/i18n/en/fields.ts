@@ -5,7 +5,7 @@ export const fields = {
   gone: 'This field no longer exists',
   gdd: '{{total}} GDD (°{{units}})',
   gddUnknown: 'GDD not known',
-  gddSince: 'Growing degree days since {{date}}',
+  gddMeaning: 'Growing degree days since planting',
   missingDays: 'Days missing: {{days}}',
   missingDaysText: 'The true total may be higher.',
   suggestion:
@@ -52,7 +52,7 @@ export const fields = {
   form: {
     nameTitle: 'What do you call this field?',
     placeTitle: 'Where is it?',
-    cropTitle: 'How far is the crop?',
+    cropTitle: 'How far along is the crop?',
     name: 'Name',
     nameExample: 'For example: Low meadow',
     variety: 'Variety (optional)',

@@ -5,7 +5,7 @@ export const fields = {
   gone: 'Este lote ya no existe',
   gdd: '{{total}} GD (°{{units}})',
   gddUnknown: 'Grados-día sin datos',
-  gddSince: 'Grados-día desde el {{date}}',
+  gddMeaning: 'Grados-día desde la siembra',
   missingDays: 'Días sin datos: {{days}}',
   missingDaysText: 'El total real puede ser mayor.',
   suggestion:

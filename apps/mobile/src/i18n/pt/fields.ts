@@ -5,7 +5,7 @@ export const fields = {
   gone: 'Este talhão não existe mais',
   gdd: '{{total}} GD (°{{units}})',
   gddUnknown: 'Graus-dia sem dados',
-  gddSince: 'Graus-dia desde {{date}}',
+  gddMeaning: 'Graus-dia desde o plantio',
   missingDays: 'Dias sem dados: {{days}}',
   missingDaysText: 'O total real pode ser maior.',
   suggestion:

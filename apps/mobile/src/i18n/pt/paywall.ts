@@ -1,7 +1,7 @@
 export const paywall = {
   title: 'Batata Pro',
   analyses: 'Análises sem limite',
-  chats: 'Conversas sem limite',
+  chats: 'Chats sem limite',
   freeHas: 'O plano grátis tem {{free}}',
   alwaysFree:
     'Os alertas de clima, seu histórico e as perguntas de um resultado são sempre grátis.',
@@ -18,6 +18,6 @@ export const paywall = {
   decline: 'Testar pagamento recusado',
   notOnSale: 'O Pro não está à venda aqui. Quem administra este serviço pode liberá-lo para você.',
   active: 'Você tem o Pro',
-  until: 'Análises e conversas sem limite até {{date}}',
+  until: 'Análises e chats sem limite até {{date}}',
   carryOn: 'Continuar',
 };

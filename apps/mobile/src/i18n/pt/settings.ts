@@ -14,7 +14,7 @@ export const settings = {
   delete: 'Excluir minha conta',
   deleteTitle: 'Excluir sua conta?',
   deleteText:
-    'Seus talhões, fotos, diagnósticos, conversas e o tempo de Pro que restar são apagados na hora. Não dá para desfazer.',
+    'Seus talhões, fotos, diagnósticos, chats e o tempo de Pro que restar são apagados na hora. Não dá para desfazer.',
   deleteConfirm: 'Apagar tudo',
   deleted: 'Sua conta foi excluída.',
 };

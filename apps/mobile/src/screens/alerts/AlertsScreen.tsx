@@ -1,7 +1,7 @@
 import type { Alert } from '@potato/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AlertSummary, useAlertDays } from '../../components/AlertSummary.tsx';
+import { AlertSummary, useAlertOrigin } from '../../components/AlertSummary.tsx';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Header } from '../../components/Header.tsx';
@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { EmptyState } from '../../components/States.tsx';
 import { WeatherCredit } from '../../components/WeatherCredit.tsx';
 import { useService } from '../../hooks/useAccount.ts';
-import { useAlerts, useOpenAlert } from '../../hooks/useAlerts.ts';
+import { hasPassed, useAlerts, useOpenAlert } from '../../hooks/useAlerts.ts';
 import { useFields } from '../../hooks/useFields.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { PushBlockedNotice } from './PushBlockedNotice.tsx';
@@ -19,12 +19,14 @@ import { styles } from './styles/alerts.styles.ts';
 function AlertCard({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
   const openAlert = useOpenAlert();
-  const days = useAlertDays(alert);
-  const { id, fieldId, title, fieldName, urgency, reason, readAt } = alert;
-  const spoken = [title, fieldName, t(`common.urgency.${urgency}`), days, reason];
+  const origin = useAlertOrigin(alert, true);
+  const { id, fieldId, title, urgency, reason, advice, readAt } = alert;
+  const spoken = [title, origin, t(`common.urgency.${urgency}`), reason];
+  if (!hasPassed(alert)) spoken.push(t('alerts.advice'), advice);
+  if (!readAt) spoken.push(t('alerts.unread'));
   return (
     <Card
-      label={[...spoken, ...(readAt ? [] : [t('alerts.unread')])].join(', ')}
+      label={spoken.join(', ')}
       onPress={() => openAlert({ alertId: id, fieldId })}
       style={styles.card}
     >
@@ -34,7 +36,7 @@ function AlertCard({ alert }: { alert: Alert }) {
   );
 }
 
-/** Silence has three causes, and none of them is that the crop is out of danger. */
+/** Says why it is quiet, which is never that the crop is out of danger. */
 function NoAlerts() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -55,7 +57,9 @@ function NoAlerts() {
       </EmptyState>
     );
   }
-  return <EmptyState mood="curious" title={t('alerts.empty')} text={t('alerts.emptyText')} />;
+  const isWaiting = fields?.some(({ weatherFetchedAt }) => !weatherFetchedAt);
+  const text = t(isWaiting ? 'fields.forecast.waiting' : 'alerts.emptyText');
+  return <EmptyState mood="curious" title={t('alerts.empty')} text={text} />;
 }
 
 export function AlertsScreen() {

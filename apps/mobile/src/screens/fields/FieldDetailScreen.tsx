@@ -9,6 +9,7 @@ import { useFields, useOutlook } from '../../hooks/useFields.ts';
 import { usePullToRefresh } from '../../hooks/useRefresh.ts';
 import { useAppNavigation, type StackProps } from '../../navigation/routes.ts';
 import { DeleteFieldButton } from './DeleteFieldButton.tsx';
+import { ActiveRisks } from './detail/ActiveRisks.tsx';
 import { FieldFacts } from './detail/FieldFacts.tsx';
 import { FieldWeather } from './detail/FieldWeather.tsx';
 import { GrowthCard } from './detail/GrowthCard.tsx';
@@ -44,6 +45,7 @@ function FieldDetail({ field }: { field: Field }) {
       }
     >
       <StaleNotice query={{ ...(outlook.data ? outlook : fields), refetch }} />
+      <ActiveRisks alerts={outlook.data?.activeAlerts} />
       <GrowthCard field={field} />
       <FieldWeather field={field} outlook={outlook} onEdit={edit} />
       <RecentAnalyses fieldId={field.id} />

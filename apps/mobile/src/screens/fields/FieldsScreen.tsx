@@ -1,3 +1,4 @@
+import { URGENCIES, type Field } from '@potato/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.tsx';
@@ -12,10 +13,15 @@ import type { TabProps } from '../../navigation/routes.ts';
 import { FieldCard } from './FieldCard.tsx';
 import { styles } from './styles/fields.styles.ts';
 
+const rankOf = ({ latestUrgency }: Field) => URGENCIES.indexOf(latestUrgency ?? 'NONE');
+
+const mostUrgentFirst = (fields: Field[]) =>
+  [...fields].sort((one, other) => rankOf(one) - rankOf(other));
+
 export function FieldsScreen({ navigation }: TabProps<'Fields'>) {
   const { t } = useTranslation();
   const query = useFields();
-  const fields = query.data;
+  const fields = query.data && mostUrgentFirst(query.data);
   const pull = usePullToRefresh(query.refetch);
   useRefreshOnReturn(query.refetch);
 

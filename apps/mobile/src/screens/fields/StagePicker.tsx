@@ -1,10 +1,8 @@
 import { STAGES, type Stage } from '@potato/core';
 import { useTranslation } from 'react-i18next';
 import { stageDrawings } from '../../art/stages.ts';
-import { PixelArt } from '../../components/PixelArt.tsx';
+import { PictureTile } from '../../components/PictureTile.tsx';
 import { Row } from '../../components/Row.tsx';
-import { Tappable } from '../../components/Tappable.tsx';
-import { Text } from '../../components/Text.tsx';
 import { styles } from './styles/fields.styles.ts';
 
 interface Props {
@@ -17,19 +15,14 @@ export function StagePicker({ value, onChange }: Props) {
   return (
     <Row role="radiogroup" aria-label={t('fields.form.stage')} style={styles.tiles}>
       {STAGES.map((stage) => (
-        <Tappable
+        <PictureTile
           key={stage}
-          role="radio"
-          aria-checked={stage === value}
+          drawing={stageDrawings[stage]}
           label={t(`common.stage.${stage}`)}
+          selected={stage === value}
           onPress={() => onChange(stage)}
-          style={[styles.tile, stage === value && styles.selectedTile]}
-        >
-          <PixelArt drawing={stageDrawings[stage]} size={48} />
-          <Text variant="label" color="primary" centred maxFontSizeMultiplier={1.15}>
-            {t(`common.stage.${stage}`)}
-          </Text>
-        </Tappable>
+          style={styles.tile}
+        />
       ))}
     </Row>
   );

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text.tsx';
 import { UrgencyBadge } from '../../components/UrgencyBadge.tsx';
 import { useFormat } from '../../hooks/useFormat.ts';
 import { findingName } from '../../i18n/findingName.ts';
-import { recordOf, titleOf, urgencyOf } from './historyItem.ts';
+import { recordOf, titleOf, urgencyOf } from '../../history/historyItem.ts';
 import { styles } from './styles/history.styles.ts';
 
 interface Props {
@@ -27,7 +27,7 @@ export function HistoryCard({ item, onOpen, onDelete }: Props) {
   const title = titleOf(item);
   const urgency = urgencyOf(item);
   const when = isThisYear(parseISO(createdAt)) ? format.day(createdAt) : format.date(createdAt);
-  const origin = `${fieldName ?? t('common.noField')} · ${when}`;
+  const origin = `${when} · ${fieldName ?? t('common.noField')}`;
 
   function describe({ findings: [finding], previous, rejectMessage }: Analysis) {
     if (!finding) return [rejectMessage];
@@ -39,7 +39,7 @@ export function HistoryCard({ item, onOpen, onDelete }: Props) {
     return [t('result.confidence', finding), before && t('result.previous', before)];
   }
   const [detail, revision] = item.kind === 'alert' ? [item.alert.reason] : describe(item.analysis);
-  const spoken = [title, urgency && t(`common.urgency.${urgency}`), detail, origin, revision];
+  const spoken = [title, origin, detail, urgency && t(`common.urgency.${urgency}`), revision];
 
   return (
     <Card style={styles.card}>
@@ -51,7 +51,9 @@ export function HistoryCard({ item, onOpen, onDelete }: Props) {
         )}
         <View style={styles.words}>
           <View style={onDelete && styles.besideButton}>
-            <Text variant="strong">{title}</Text>
+            <Text testID="history-title" variant="strong">
+              {title}
+            </Text>
             <Text variant="small" color="muted">
               {origin}
             </Text>

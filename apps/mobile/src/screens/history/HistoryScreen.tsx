@@ -16,7 +16,7 @@ import { useFields } from '../../hooks/useFields.ts';
 import { isFiltered, useHistory } from '../../hooks/useHistory.ts';
 import type { TabProps } from '../../navigation/routes.ts';
 import { FilterChip } from './FilterChip.tsx';
-import { recordOf } from './historyItem.ts';
+import { recordOf } from '../../history/historyItem.ts';
 import { HistoryRow } from './HistoryRow.tsx';
 import { styles } from './styles/history.styles.ts';
 
@@ -64,7 +64,7 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
         />
       </View>
       <PagedList
-        key={JSON.stringify(filter)}
+        filter={filter}
         paged={history}
         identify={recordOf}
         renderItem={(item) => <HistoryRow item={item} />}

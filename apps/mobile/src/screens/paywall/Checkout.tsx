@@ -49,12 +49,13 @@ export function Checkout({ billing, header, children }: Props) {
       <Benefits />
       <View role="radiogroup" aria-label={t('paywall.period')} style={styles.periods}>
         {BILLING_PERIODS.map((option) => (
-          <ChoiceRow
-            key={option}
-            label={t(`paywall.periods.${option}`)}
-            selected={option === period}
-            onPress={() => setPeriod(option)}
-          />
+          <View key={option} style={styles.period}>
+            <ChoiceRow
+              label={t(`paywall.periods.${option}`)}
+              selected={option === period}
+              onPress={() => setPeriod(option)}
+            />
+          </View>
         ))}
       </View>
       {children}

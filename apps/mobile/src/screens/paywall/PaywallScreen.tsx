@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { EmptyState, NoDataState } from '../../components/States.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { Text } from '../../components/Text.tsx';
-import { useService } from '../../hooks/useAccount.ts';
+import { useFreshPlan, useService } from '../../hooks/useAccount.ts';
 import { useFormat } from '../../hooks/useFormat.ts';
 import { useUser } from '../../hooks/useUser.ts';
 import type { StackProps } from '../../navigation/routes.ts';
@@ -20,6 +20,7 @@ export function PaywallScreen({ navigation }: StackProps<'Paywall'>) {
   const format = useFormat();
   const { plan, proUntil } = useUser();
   const service = useService();
+  useFreshPlan();
   const [declines, setDeclines] = useState(false);
   const header = <Header title={t('paywall.title')} onBack={navigation.goBack} />;
   const carryOn = <Button label={t('paywall.carryOn')} onPress={navigation.goBack} />;

@@ -1,5 +1,4 @@
 import { UNITS, type UserPatch } from '@potato/core';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip.tsx';
 import { Header } from '../../components/Header.tsx';
@@ -9,9 +8,7 @@ import { Screen } from '../../components/Screen.tsx';
 import { SwitchRow } from '../../components/SwitchRow.tsx';
 import { Text } from '../../components/Text.tsx';
 import { showToast } from '../../components/Toast.tsx';
-import { queryKeys } from '../../hooks/queryKeys.ts';
-import { useUpdateUser } from '../../hooks/useAccount.ts';
-import { useRefreshOnReturn } from '../../hooks/useRefresh.ts';
+import { useFreshPlan, useUpdateUser } from '../../hooks/useAccount.ts';
 import { useUser } from '../../hooks/useUser.ts';
 import { errorText } from '../../i18n/errorText.ts';
 import { PushBlockedNotice } from '../alerts/PushBlockedNotice.tsx';
@@ -22,11 +19,10 @@ import { styles } from './styles/settings.styles.ts';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const update = useUpdateUser();
   // A choice shows at once, and goes back if it cannot be saved.
   const shown = { ...useUser(), ...(update.isPending && update.variables) };
-  useRefreshOnReturn(() => queryClient.invalidateQueries({ queryKey: queryKeys.user }));
+  useFreshPlan();
 
   const change = (patch: UserPatch) =>
     update.mutate(patch, { onError: (error) => showToast(errorText(error)) });

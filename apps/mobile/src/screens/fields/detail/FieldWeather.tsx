@@ -3,9 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { formatISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AlertSummary } from '../../../components/AlertSummary.tsx';
 import { Button } from '../../../components/Button.tsx';
-import { Card } from '../../../components/Card.tsx';
 import { Notice } from '../../../components/Notice.tsx';
 import { NoDataState } from '../../../components/States.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -38,39 +36,25 @@ export function FieldWeather({ field, outlook, onEdit }: Props) {
   const hasForecast = days.some(({ tMin, tMax }) => tMin !== null || tMax !== null);
 
   return (
-    <>
-      {activeAlerts.length > 0 && (
-        <View style={styles.stack}>
-          <Text variant="heading">{t('fields.risks')}</Text>
-          {activeAlerts.map((alert) => (
-            <Card key={alert.id}>
-              <AlertSummary alert={alert} />
-            </Card>
-          ))}
+    <View style={styles.stack}>
+      <Text variant="heading">{t('fields.forecast.title')}</Text>
+      {!connected && <Notice icon="cloud-offline" text={t('fields.notConnected')} />}
+      {connected && !hasForecast && <Notice icon="hourglass" text={t('fields.forecast.waiting')} />}
+      {hasForecast && <ForecastStrip days={days} alerts={activeAlerts} />}
+      {hasForecast && activeAlerts.length === 0 && <Text>{t('fields.noAlert')}</Text>}
+      {connected && field.coarseLocation && (
+        <Notice tone="warning" text={t('fields.coarse')}>
+          <Button variant="outlined" label={t('fields.edit')} onPress={onEdit} />
+        </Notice>
+      )}
+      {field.weatherFetchedAt !== null && (
+        <View>
+          <Text variant="small" color="muted" centred>
+            {t('fields.forecast.fetched', { time: format.dateTime(field.weatherFetchedAt) })}
+          </Text>
+          <WeatherCredit />
         </View>
       )}
-      <View style={styles.stack}>
-        <Text variant="heading">{t('fields.forecast.title')}</Text>
-        {!connected && <Notice icon="cloud-offline" text={t('fields.notConnected')} />}
-        {connected && !hasForecast && (
-          <Notice icon="hourglass" text={t('fields.forecast.waiting')} />
-        )}
-        {hasForecast && <ForecastStrip days={days} alerts={activeAlerts} />}
-        {hasForecast && activeAlerts.length === 0 && <Text>{t('fields.noAlert')}</Text>}
-        {connected && field.coarseLocation && (
-          <Notice tone="warning" text={t('fields.coarse')}>
-            <Button variant="outlined" label={t('fields.edit')} onPress={onEdit} />
-          </Notice>
-        )}
-        {field.weatherFetchedAt !== null && (
-          <View>
-            <Text variant="small" color="muted" centred>
-              {t('fields.forecast.fetched', { time: format.dateTime(field.weatherFetchedAt) })}
-            </Text>
-            <WeatherCredit />
-          </View>
-        )}
-      </View>
-    </>
+    </View>
   );
 }

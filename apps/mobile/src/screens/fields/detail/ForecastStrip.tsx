@@ -12,7 +12,7 @@ import { RANGE_HEIGHT, styles } from '../styles/forecast.styles.ts';
 type Day = Outlook['days'][number];
 
 const MARKS = {
-  hutton: { name: 'water', color: 'warning' },
+  hutton: { name: 'alert-circle', color: 'warning' },
   ground_frost: { name: 'snow', color: 'info' },
 } as const;
 
@@ -35,7 +35,7 @@ function DayColumn({ day, alert, depthOf }: DayProps) {
     celsius === null ? UNKNOWN : `${Math.round(degreesIn(units, celsius))}°`.replace('-', '−');
   const spokenDegrees = (celsius: number | null) =>
     celsius === null ? UNKNOWN : formatTemperature(celsius, units);
-  const rain = precipMm === null ? UNKNOWN : format.number(precipMm);
+  const rain = precipMm === null ? UNKNOWN : format.number(precipMm, precipMm < 1 ? 1 : 0);
   const spoken = [
     `${format.weekday(date)} ${format.day(date)}`,
     t('fields.forecast.day', { low: spokenDegrees(tMin), high: spokenDegrees(tMax), rain }),

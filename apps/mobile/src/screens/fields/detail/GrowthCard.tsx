@@ -8,17 +8,15 @@ import { Card } from '../../../components/Card.tsx';
 import { Notice } from '../../../components/Notice.tsx';
 import { PixelArt } from '../../../components/PixelArt.tsx';
 import { Text } from '../../../components/Text.tsx';
-import { useFormat } from '../../../hooks/useFormat.ts';
 import { styles } from '../styles/fields.styles.ts';
 import { useDegreeDays } from '../useDegreeDays.ts';
 import { StageSheet } from './StageSheet.tsx';
 
 export function GrowthCard({ field }: { field: Field }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const degreeDays = useDegreeDays(field);
   const [updating, setUpdating] = useState(false);
-  const { stage, suggestedStage, gddMissingDays, plantingDate } = field;
+  const { stage, suggestedStage, gddMissingDays } = field;
 
   return (
     <Card>
@@ -30,7 +28,7 @@ export function GrowthCard({ field }: { field: Field }) {
             {degreeDays ? t('fields.gdd', degreeDays) : t('fields.gddUnknown')}
           </Text>
           <Text variant="small" color="muted">
-            {t('fields.gddSince', { date: format.day(plantingDate) })}
+            {t('fields.gddMeaning')}
           </Text>
         </View>
       </View>

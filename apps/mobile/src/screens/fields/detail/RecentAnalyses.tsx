@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NoDataState } from '../../../components/States.tsx';
+import { LoadingState } from '../../../components/States.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useOpenResult } from '../../../hooks/useAnalysis.ts';
 import { useIsKept } from '../../../hooks/useDeletions.ts';
 import { useRecentAnalyses } from '../../../hooks/useFields.ts';
+import { errorText } from '../../../i18n/errorText.ts';
 import { HistoryCard } from '../../history/HistoryCard.tsx';
 import { styles } from '../styles/fields.styles.ts';
 
@@ -18,7 +19,8 @@ export function RecentAnalyses({ fieldId }: { fieldId: string }) {
   return (
     <View style={styles.stack}>
       <Text variant="heading">{t('fields.recent')}</Text>
-      {!analyses && <NoDataState query={query} />}
+      {!analyses &&
+        (query.error ? <Text color="muted">{errorText(query.error)}</Text> : <LoadingState />)}
       {analyses?.length === 0 && <Text color="muted">{t('fields.noRecent')}</Text>}
       {analyses?.map((analysis) => (
         <HistoryCard

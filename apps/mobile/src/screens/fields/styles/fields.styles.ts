@@ -11,22 +11,7 @@ export const styles = StyleSheet.create({
   divided: { paddingTop: space.sm, borderTopWidth: EDGE_WIDTH, borderTopColor: colors.edge },
 
   tiles: { alignItems: 'stretch' },
-  tile: {
-    flexGrow: 1,
-    flexBasis: '30%',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.sm,
-    borderRadius: radius.button,
-    borderWidth: EDGE_WIDTH,
-    borderColor: colors.edge,
-    backgroundColor: colors.surface,
-  },
-  selectedTile: {
-    borderColor: colors.primary,
-    backgroundColor: colors.tint,
-    boxShadow: `0 0 0 1px ${colors.primary}`,
-  },
+  tile: { flexGrow: 1, flexBasis: '30%' },
 
   map: { height: 340, borderRadius: radius.card },
 });

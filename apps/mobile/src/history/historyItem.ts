@@ -1,7 +1,7 @@
 import { foldText, type Alert, type Analysis, type HistoryItem, type Urgency } from '@potato/core';
 import { t } from 'i18next';
-import type { HistoryFilter } from '../../../services/history.api.ts';
-import { findingName } from '../../i18n/findingName.ts';
+import type { HistoryFilter } from '../../services/history.api.ts';
+import { findingName } from '../i18n/findingName.ts';
 
 export const recordOf = (item: HistoryItem): Analysis | Alert =>
   item.kind === 'alert' ? item.alert : item.analysis;
