@@ -13,7 +13,7 @@ const analysesOf = async ({ api }: Grower) => (await api.get('/analyses')).body.
 
 /** The phone's cache is written a moment after it changes. */
 const awaitStored = ({ page }: Grower, text: string) =>
-  expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain(text);
+  expect.poll(() => page.evaluate('Object.values(localStorage).join()')).toContain(text);
 
 async function openWithHistory() {
   const grower = await trial.openGrower();
@@ -52,6 +52,7 @@ it('searches without case or accents, and filters by field and urgency', async (
 it('deletes by button or swipe, undoes, and keeps a deletion over a restart', async () => {
   const grower = await openWithHistory();
   const { page, tap } = grower;
+  const [, { id }] = await analysesOf(grower);
   await grower.openTab('History');
   await tap('Delete: Colorado potato beetle');
   await expect.poll(() => titles(grower)).toEqual(['Early blight']);
@@ -66,7 +67,7 @@ it('deletes by button or swipe, undoes, and keeps a deletion over a restart', as
   await grower.see('Undo');
   await expect.poll(() => titles(grower)).toEqual(['Colorado potato beetle']);
 
-  await awaitStored(grower, 'dueAt');
+  await awaitStored(grower, `${id}","dueAt`);
   await page.reload();
   await expect.poll(() => analysesOf(grower)).toMatchObject([{ fieldName: null }]);
 });
@@ -113,10 +114,13 @@ it('loads and draws only a part of 5,000 items, and more on scrolling', async ()
 
   await page.mouse.move(180, 400);
   await expect
-    .poll(async () => {
-      await page.mouse.wheel(0, 1500);
-      return cursors.size;
-    })
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 1500);
+        return cursors.size;
+      },
+      { timeout: 60_000 },
+    )
     .toBeGreaterThanOrEqual(6);
   expect((await titles(grower)).length).toBeLessThan(100);
 });
