@@ -2,56 +2,27 @@
 import {
   findRisks,
   FORECAST_DAYS,
-  HUMID_PERCENT,
   markDays,
   RISK_LABELS,
   shiftDay,
   type RiskDay,
   type RiskLabel,
 } from '@potato/core';
-import { groupBy, intersection, mean, range } from 'es-toolkit';
+import { intersection, range } from 'es-toolkit';
 import { percent } from './figures.ts';
-import { deBiltDays, inGrowingSeason, readSeries } from './recordedWeather.ts';
+import {
+  deBiltDays,
+  inGrowingSeason,
+  oakParkDays,
+  readSeries,
+  roparDays,
+} from './recordedWeather.ts';
 
 /** Blight takes at least four days to show, and a spray protects for two weeks at most. */
 const USEFUL_LEAD = { least: 4, most: 14 };
-const INDIA_OFFSET_MS = 5.5 * 3_600_000;
 
-function daysFromHours(hours: { date: string; celsius: string; humidity: string }[]) {
-  const known = hours.filter(({ celsius, humidity }) => celsius && humidity);
-  return Object.entries(groupBy(known, ({ date }) => date))
-    .filter(([, own]) => own.length >= 20)
-    .map(([date, own]) => {
-      const temperatures = own.map(({ celsius }) => Number(celsius));
-      const humidities = own.map(({ humidity }) => Number(humidity));
-      return {
-        date,
-        tMin: Math.min(...temperatures),
-        tMax: Math.max(...temperatures),
-        humidityAvg: mean(humidities),
-        humidHours: humidities.filter((humidity) => humidity >= HUMID_PERCENT).length,
-      };
-    });
-}
-
-const oakPark = daysFromHours(
-  readSeries<'time_utc' | 'temp_c' | 'rh_pct'>('ireland-oak-park-hourly-2007-2016.csv').map(
-    (row) => ({
-      date: row.time_utc.slice(0, 10),
-      celsius: row.temp_c,
-      humidity: row.rh_pct,
-    }),
-  ),
-);
-const ropar = daysFromHours(
-  readSeries<'time' | 'temperature_2m' | 'relative_humidity_2m'>(
-    'india-punjab-ropar-hourly-2025.csv',
-  ).map((row) => ({
-    date: new Date(Date.parse(`${row.time}Z`) + INDIA_OFFSET_MS).toISOString().slice(0, 10),
-    celsius: row.temperature_2m,
-    humidity: row.relative_humidity_2m,
-  })),
-);
+const oakPark = oakParkDays();
+const ropar = roparDays();
 const deBilt = deBiltDays()
   .filter(inGrowingSeason)
   .map((day) => ({ ...day, humidHours: null }));

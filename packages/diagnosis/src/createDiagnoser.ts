@@ -26,7 +26,10 @@ export function createDiagnoser(knowledge: Knowledge, seer: Seer, reader: Reader
 
     answer(before, answer) {
       const pending = before.pending === answer.questionId ? null : before.pending;
-      const evidence = { ...withStatements(before, statementsOf(knowledge, answer)), pending };
+      const evidence = {
+        ...withStatements(before, statementsOf(knowledge, before, answer)),
+        pending,
+      };
       const verdict = conclude(knowledge, evidence);
       return { evidence, verdict, revised: !isEqual(verdict, conclude(knowledge, before)) };
     },

@@ -1,11 +1,12 @@
 import { LOW_CONFIDENCE, type MessageInput } from '@potato/core';
 import { compact } from 'es-toolkit';
 import type { Reader } from '../reading/reading.ts';
-import { watchBlight } from '../weighing/blightRule.ts';
+
 import { conclude } from '../weighing/conclude.ts';
 import { SURE_PHOTO } from '../weighing/contextOdds.ts';
 import type { Evidence } from '../weighing/evidence.ts';
 import type { Verdict } from '../weighing/verdict.ts';
+import { awaitsBlightCheck } from '../wording/presentFinding.ts';
 import { presentQuestion } from '../wording/presentQuestion.ts';
 import type { Speaker } from '../wording/speaker.ts';
 import { answerIntents } from './answerIntents.ts';
@@ -51,11 +52,13 @@ function closing(speaker: Speaker, verdict: Verdict): string {
 }
 
 /** The grower passed over a blight check: it stays pending for one more message. */
-function skippedCheck({ evidence, chipped }: Heard): string | null {
+function skippedCheck({ evidence, chipped }: Heard, verdict: Verdict): string | null {
   const { pending, asked, statements } = evidence;
   if (!pending || chipped || statements[pending]?.value === 'unknown') return null;
   const firstTime = asked.indexOf(pending) === asked.lastIndexOf(pending);
-  return firstTime && watchBlight(evidence).openChecks.includes(pending) ? pending : null;
+  return firstTime && awaitsBlightCheck(leaderOf(verdict)) && verdict.questions.includes(pending)
+    ? pending
+    : null;
 }
 
 function goOn(
@@ -64,7 +67,7 @@ function goOn(
   verdict: Verdict,
   adviceIsNew: boolean,
 ): { evidence: Evidence; next: string | null } {
-  const skipped = skippedCheck(heard);
+  const skipped = skippedCheck(heard, verdict);
   if (skipped) {
     const evidence = { ...heard.evidence, asked: [...heard.evidence.asked, skipped] };
     return { evidence, next: speaker.say('chat.stillOpen', { fact: speaker.fact(skipped, true) }) };
@@ -92,7 +95,7 @@ export async function converse(
   earlier: Verdict,
   message: MessageInput,
 ): Promise<Spoken> {
-  const heard = await listen(speaker.knowledge, reader, before, message);
+  const heard = await listen(speaker, reader, before, message);
   if (heard.intents.includes('exposure')) {
     // A person's health comes before the crop, so the reply holds nothing else.
     const { evidence } = heard;

@@ -11,6 +11,8 @@ import {
   type Impression,
   type Statement,
 } from '../weighing/evidence.ts';
+import { presentQuestion } from '../wording/presentQuestion.ts';
+import type { Speaker } from '../wording/speaker.ts';
 import { statementsOf } from './takeAnswer.ts';
 
 /** A chip is only the grower's hunch; its follow-up questions gather the evidence. */
@@ -44,10 +46,20 @@ export function withStatements(
 ): Evidence {
   const accepted = Object.entries(statements).filter(([fact, { value, certainty }]) => {
     const earlier = evidence.statements[fact];
-    if (earlier?.value === value) return certainty > earlier.certainty;
+    if (earlier?.value === value) return certainty >= earlier.certainty;
     return certainty >= FIRM || firmAnswer(evidence, fact) === null;
   });
   return { ...evidence, statements: { ...evidence.statements, ...Object.fromEntries(accepted) } };
+}
+
+/** Typing an option's words is the same as tapping it. */
+function typedOption(speaker: Speaker, pending: string | null, text: string): Answer | null {
+  if (!pending) return null;
+  const words = (typed: string) => foldText(typed).replace(/\p{P}/gu, '');
+  const option = presentQuestion(speaker, pending).options.find(
+    (each) => words(each.text) === words(text),
+  );
+  return option ? { questionId: pending, value: option.value } : null;
 }
 
 function bareAnswer(
@@ -78,17 +90,17 @@ function impressionOf(text: string, { facts, causes, intents }: Reading): Impres
 
 /** Turns one message, typed or tapped, into evidence. */
 export async function listen(
-  knowledge: Knowledge,
+  speaker: Speaker,
   reader: Reader,
   before: Evidence,
   message: MessageInput,
 ): Promise<Heard> {
+  const { knowledge } = speaker;
+  const option = message.answer ?? typedOption(speaker, before.pending, message.text);
   const reading =
-    message.text && !message.answer
-      ? await reader.read(message.text, before.pending)
-      : NOTHING_READ;
-  const answer = message.answer ?? bareAnswer(knowledge, before.pending, reading);
-  const statements = { ...reading.facts, ...(answer && statementsOf(knowledge, answer)) };
+    message.text && !option ? await reader.read(message.text, before.pending) : NOTHING_READ;
+  const answer = option ?? bareAnswer(knowledge, before.pending, reading);
+  const statements = { ...reading.facts, ...(answer && statementsOf(knowledge, before, answer)) };
   const impression = impressionOf(message.text, reading);
   const chips = message.contextTags.map((tag) => CHIPS[tag]);
   const guessed = reading.intents.includes('guess') ? reading.named : null;

@@ -1,7 +1,8 @@
 import type { Answer } from '@potato/core';
+import { mapValues } from 'es-toolkit';
 import type { FactId } from '../ids.ts';
-import type { Knowledge } from '../knowledge/knowledge.ts';
-import type { Statement } from '../weighing/evidence.ts';
+import type { Choice, Knowledge } from '../knowledge/knowledge.ts';
+import type { Evidence, Statement } from '../weighing/evidence.ts';
 
 export class UnknownAnswerError extends Error {
   constructor({ questionId, value }: Answer) {
@@ -12,8 +13,20 @@ export class UnknownAnswerError extends Error {
 
 const tapped = (value: Statement['value']): Statement => ({ value, certainty: 1 });
 
-/** What a tapped answer states. A choice itself is kept as "unknown", which marks it as answered. */
-export function statementsOf(knowledge: Knowledge, answer: Answer): Record<FactId, Statement> {
+function chosenFacts(choice: Choice, value: string): Record<FactId, Statement> {
+  if (choice.facts.includes(value)) return { [value]: { ...tapped('yes'), volunteered: true } };
+  if (choice.deniable && value === 'none')
+    return Object.fromEntries(choice.facts.map((fact) => [fact, tapped('no')]));
+  if (value === 'unknown') return {};
+  throw new UnknownAnswerError({ questionId: choice.id, value });
+}
+
+/** What a tapped answer states. A second answer to a choice takes the first one back. */
+export function statementsOf(
+  knowledge: Knowledge,
+  { statements }: Evidence,
+  answer: Answer,
+): Record<FactId, Statement> {
   const { questionId, value } = answer;
   if (
     knowledge.facts.has(questionId) &&
@@ -22,11 +35,11 @@ export function statementsOf(knowledge: Knowledge, answer: Answer): Record<FactI
     return { [questionId]: tapped(value) };
   }
   const choice = knowledge.choices.get(questionId);
-  const answered = { [questionId]: tapped('unknown') };
-  if (choice?.facts.includes(value)) return { ...answered, [value]: tapped('yes') };
-  if (choice?.deniable && value === 'none') {
-    return { ...answered, ...Object.fromEntries(choice.facts.map((fact) => [fact, tapped('no')])) };
-  }
-  if (choice && value === 'unknown') return answered;
-  throw new UnknownAnswerError(answer);
+  if (!choice) throw new UnknownAnswerError(answer);
+  const earlier = chosenFacts(choice, statements[questionId]?.chosen ?? 'unknown');
+  return {
+    ...mapValues(earlier, () => tapped('unknown')),
+    ...chosenFacts(choice, value),
+    [questionId]: { ...tapped('unknown'), chosen: value },
+  };
 }

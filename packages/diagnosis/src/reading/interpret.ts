@@ -40,6 +40,7 @@ function statementAt(
   const lean = stated + DOUBTED * doubted - denied;
   return {
     value: lean > 0 ? 'yes' : 'no',
+    volunteered: !asked,
     certainty: round(Math.min(1, (Math.abs(lean) * chance) / CLEARLY_READ), 2),
   };
 }

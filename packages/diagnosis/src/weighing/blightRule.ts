@@ -18,7 +18,7 @@ const AHEAD = 1.1;
 
 /** Late blight is never cleared by context alone: only the grower's own checks can clear it. */
 export interface BlightWatch {
-  /** The checks still to be answered, while the photo or the grower's words suggest blight. */
+  /** The checks still to be answered, while the photo, or all the evidence together, suggests blight. */
   openChecks: FactId[];
   /** It stays among the three findings. */
   listed: boolean;
@@ -26,13 +26,13 @@ export interface BlightWatch {
   first: boolean;
 }
 
-export function watchBlight(evidence: Evidence): BlightWatch {
+export function watchBlight(evidence: Evidence, odds: Odds): BlightWatch {
   const checks = CHECKS[partOf(evidence)];
   const unanswered = checks.filter((check) => firmAnswer(evidence, check) === null);
   const ruledOut = checks.every((check) => firmAnswer(evidence, check) === 'no');
   const byPhoto = evidence.sight?.causes.late_blight ?? 0;
   const suggested =
-    byPhoto >= SUGGESTED ||
+    Math.max(byPhoto, odds.late_blight) >= SUGGESTED ||
     seenSigns(evidence).includes('blackened') ||
     WARNING_SIGNS.some((sign) => firmAnswer(evidence, sign) === 'yes');
   return {

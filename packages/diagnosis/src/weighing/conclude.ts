@@ -22,7 +22,7 @@ function resultQuestions(
   findings: RankedCause[],
 ): string[] {
   // A check answered "don't know" stays: the grower comes back to it after 24 hours.
-  const { openChecks } = watchBlight(evidence);
+  const { openChecks } = watchBlight(evidence, odds);
   if (openChecks.length > 0) return openChecks;
   const environmentMatters = findings.some(
     ({ cause, confidence }) =>
@@ -38,7 +38,7 @@ function resultQuestions(
 
 export function conclude(knowledge: Knowledge, evidence: Evidence): Verdict {
   const odds = weigh(knowledge, evidence);
-  const findings = rankFindings(knowledge, evidence, odds, watchBlight(evidence));
+  const findings = rankFindings(knowledge, evidence, odds, watchBlight(evidence, odds));
   const named = findings.flatMap(({ cause }) =>
     cause === 'uncertain' ? [] : [knowledge.cause(cause)],
   );

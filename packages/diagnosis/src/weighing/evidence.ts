@@ -33,6 +33,10 @@ export interface Statement {
   value: 'yes' | 'no' | 'unknown';
   /** 1 for a tap; less for words that were doubtful or hard to read. */
   certainty: number;
+  /** The grower brought it up or picked it from a list, rather than agreeing to it. */
+  volunteered?: boolean;
+  /** For a choice question, whose own value stays unknown: the option that was picked. */
+  chosen?: string;
   /** The temperature and the day, where the grower gave them. */
   celsius?: number;
   daysAgo?: number;

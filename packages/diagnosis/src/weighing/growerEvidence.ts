@@ -5,7 +5,7 @@ import { FIRM, partOf, type Evidence, type Impression } from './evidence.ts';
 import { answerRatio } from './likelihood.ts';
 
 /** Facts read from one message overlap with its impression, so neither counts in full. */
-export const WEIGHTS = { readFact: 0.6, impression: 0.7, impressionFloor: 0.002 };
+export const WEIGHTS = { readFact: 0.45, impression: 0.8, impressionFloor: 0.004 };
 const GUESS_RATIO = 1.5;
 const CORRECTED = 0.25;
 const WITHOUT_FACTS = 0.6;
@@ -13,6 +13,7 @@ const WITHOUT_FACTS = 0.6;
 export interface StatedFact {
   fact: Fact;
   holds: boolean;
+  volunteered: boolean;
   weight: number;
 }
 
@@ -32,8 +33,9 @@ export function statedFacts(
   );
   return stated
     .filter(({ fact }) => !implied.has(fact.id))
-    .map(({ fact, value, certainty }) => ({
+    .map(({ fact, value, certainty, volunteered = false }) => ({
       fact,
+      volunteered,
       holds: value === 'yes',
       weight:
         certainty *
@@ -68,7 +70,8 @@ export function growerSupport(knowledge: Knowledge, evidence: Evidence): (cause:
   return (cause) =>
     sumBy(
       facts,
-      ({ fact, holds, weight }) => weight * Math.log(answerRatio(cause, fact, part, holds)),
+      ({ fact, holds, weight, volunteered }) =>
+        weight * Math.log(answerRatio(cause, fact, part, holds, volunteered)),
     ) +
     sumBy(
       impressions,

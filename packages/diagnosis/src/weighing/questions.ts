@@ -1,15 +1,16 @@
-import { groupBy, sum, sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import type { FactId } from '../ids.ts';
 import type { Cause, Choice, Knowledge } from '../knowledge/knowledge.ts';
 import { recordedFacts, recordSettles } from '../weather/weatherFacts.ts';
 import { watchBlight } from './blightRule.ts';
 import { firmAnswer, partOf, type Evidence } from './evidence.ts';
+import { expectedGain } from './information.ts';
 import { chanceOfYes } from './likelihood.ts';
 import { likeliestFirst, type Odds } from './odds.ts';
 import { settledFacts, situationOf } from './situation.ts';
 
-/** Doubt about how urgent it is costs more than doubt about its name. */
-const URGENCY_WEIGHT = 0.5;
+/** The causes behind these hold too little of the doubt to choose a question. */
+const RIVALS = 20;
 /** In bits; a question that removes less doubt would not change the advice. */
 const WORTH_ASKING = 0.05;
 const SETTLED = 0.93;
@@ -78,23 +79,11 @@ function answerChances(
   evidence: Evidence,
 ): number[] {
   const yes = (knowledge.choices.get(question)?.facts ?? [question]).map((fact) =>
-    chanceOfYes(cause, knowledge.fact(fact), partOf(evidence)),
+    chanceOfYes(cause, knowledge.fact(fact), partOf(evidence), knowledge.choices.has(question)),
   );
   const none = yes.reduce((chance, one) => chance * (1 - one), 1);
-  return [...yes.map((one) => (one / sum(yes)) * (1 - none)), none];
-}
-
-const entropy = (chances: number[]): number =>
-  -sumBy(chances, (chance) => (chance > 0 ? chance * Math.log2(chance) : 0));
-
-/** What the answer tells about which of these groups of causes is the true one, in bits. */
-function information(groups: { share: number; chances: number[] }[][]): number {
-  const answers = (members: (typeof groups)[number]) =>
-    (members[0]?.chances ?? []).map((_, answer) =>
-      sumBy(members, ({ share, chances }) => share * (chances[answer] ?? 0)),
-    );
-  const joint = groups.map(answers);
-  return entropy(joint.map(sum)) + entropy(answers(groups.flat())) - entropy(joint.flat());
+  const scale = (1 - none) / sum(yes);
+  return [...yes.map((one) => one * scale), none];
 }
 
 /** The questions whose answer would change how urgent this cause is. */
@@ -112,20 +101,20 @@ function urgencyQuestions(cause: Cause, evidence: Evidence, open: string[]): str
 export function bestQuestions(knowledge: Knowledge, evidence: Evidence, odds: Odds): string[] {
   const open = openQuestions(knowledge, evidence);
   const settled = settledFacts(evidence);
-  const ranked = likeliestFirst(knowledge, odds);
+  const ranked = likeliestFirst(knowledge, odds).slice(0, RIVALS);
   const rivals = ranked.map((cause) => ({
     cause,
     share: odds[cause.id],
     urgency: situationOf(cause, evidence, settled).urgency,
   }));
-  const gainOf = (question: string) => {
-    const members = rivals.map((rival) => ({
-      ...rival,
-      chances: answerChances(knowledge, question, rival.cause, evidence),
-    }));
-    const byUrgency = Object.values(groupBy(members, ({ urgency }) => urgency));
-    return information(members.map((member) => [member])) + URGENCY_WEIGHT * information(byUrgency);
-  };
+  const gainOf = (question: string) =>
+    expectedGain(
+      rivals.map(({ cause, share, urgency }) => ({
+        share,
+        urgency,
+        chances: answerChances(knowledge, question, cause, evidence),
+      })),
+    );
   const [leader] = rivals;
   const lead = leader?.share ?? 0;
   const aboutCause = (lead >= SETTLED ? [] : open)
@@ -135,7 +124,7 @@ export function bestQuestions(knowledge: Knowledge, evidence: Evidence, odds: Od
     .map(({ question }) => question);
   const aboutUrgency =
     leader && lead >= LIKELY ? urgencyQuestions(leader.cause, evidence, open) : [];
-  const checks = watchBlight(evidence).openChecks.filter(
+  const checks = watchBlight(evidence, odds).openChecks.filter(
     (check) => evidence.statements[check]?.value !== 'unknown',
   );
   return [...new Set([...checks, ...aboutCause, ...aboutUrgency])];

@@ -1,6 +1,5 @@
-import type { ChartDay } from '@potato/core';
+import { shiftDay, type ChartDay } from '@potato/core';
 import type { Cause, Knowledge } from '../knowledge/knowledge.ts';
-import { dateBefore } from '../weather/dateBefore.ts';
 import { FROSTY_NIGHT, HOT_DAY, recordedFacts, type WeatherFact } from '../weather/weatherFacts.ts';
 import { stageRatio, weatherRatio } from './contextOdds.ts';
 import { FIRM, firmAnswer, partOf, type Evidence } from './evidence.ts';
@@ -35,7 +34,9 @@ export function weighReasons(
   const part = partOf(evidence);
   const weighed = (reason: Reason, ratioFor: (cause: Cause) => number): Weighed => {
     const own = ratioFor(first);
-    const [telling = 1] = rivals.map(ratioFor).filter(isTelling);
+    // Mild weather speaks against frost, but that is no reason to name some other cause.
+    const counts = (ratio: number) => isTelling(ratio) && (ratio > 1 || reason.source === 'grower');
+    const [telling = 1] = rivals.map(ratioFor).filter(counts);
     return { reason, ratio: isTelling(own) ? own : own / telling };
   };
   return [
@@ -70,7 +71,7 @@ function chartOf({ takenOn, weather }: Evidence): ChartDay[] {
           : (tMax ?? -Infinity) >= HOT_DAY
             ? 'heat'
             : null;
-      return { daysAgo, day: { date: dateBefore(takenOn, daysAgo), tMin, tMax, mark } };
+      return { daysAgo, day: { date: shiftDay(takenOn, -daysAgo), tMin, tMax, mark } };
     })
     .sort((one, other) => one.daysAgo - other.daysAgo);
   // Reach back to the latest marked day, which for a tuber can lie weeks before the photo.

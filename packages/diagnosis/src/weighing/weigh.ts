@@ -11,5 +11,5 @@ export function weigh(knowledge: Knowledge, evidence: Evidence): Odds {
   const byContext = contextOdds(knowledge, evidence, photoOdds(knowledge, evidence));
   const support = growerSupport(knowledge, evidence);
   const odds = oddsFrom(knowledge, (cause) => byContext[cause.id] * Math.exp(support(cause)));
-  return holdBlight(knowledge, odds, watchBlight(evidence));
+  return holdBlight(knowledge, odds, watchBlight(evidence, odds));
 }

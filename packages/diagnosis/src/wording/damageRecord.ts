@@ -1,6 +1,5 @@
-import type { DamageRecord } from '@potato/core';
+import { shiftDay, type DamageRecord } from '@potato/core';
 import { compact, uniq } from 'es-toolkit';
-import { dateBefore } from '../weather/dateBefore.ts';
 import type { Evidence, PastDay } from '../weighing/evidence.ts';
 import type { Verdict } from '../weighing/verdict.ts';
 import { presentVerdict } from './presentVerdict.ts';
@@ -47,7 +46,7 @@ function weatherLines(
   const lines = weather
     .toSorted((one, other) => other.daysAgo - one.daysAgo)
     .flatMap((day) => {
-      const date = takenOn && dateBefore(takenOn, day.daysAgo);
+      const date = takenOn && shiftDay(takenOn, -day.daysAgo);
       const readings = dayReadings(speaker, day);
       const wanted =
         date && readings.length > 0 && (day.daysAgo <= RECORDED_DAYS || charted.has(date));
@@ -69,7 +68,7 @@ export function damageRecord(
     value && `${speaker.say(`record.${key}`)}: ${value}`;
   const section = (key: string, lines: string[]) =>
     lines.length > 0 &&
-    [speaker.say(`record.${key}`), ...lines.map((text) => `- ${text}`)].join('\n');
+    [speaker.say(`record.${key}`), ...lines.map((text) => `• ${text}`)].join('\n');
   const sampling = verdict.findings.flatMap(({ cause, confidence }, rank) => {
     const text =
       cause !== 'uncertain' &&

@@ -1,4 +1,4 @@
-import { dateBefore } from '../weather/dateBefore.ts';
+import { shiftDay } from '@potato/core';
 import type { Reason, WeatherNote } from '../weighing/verdict.ts';
 import type { Speaker } from './speaker.ts';
 
@@ -12,7 +12,7 @@ function presentNote(speaker: Speaker, note: WeatherNote, takenOn: string | null
       count: note.daysAgo,
     });
     values.when = takenOn
-      ? speaker.say('when.dated', { when, date: speaker.date(dateBefore(takenOn, note.daysAgo)) })
+      ? speaker.say('when.dated', { when, date: speaker.date(shiftDay(takenOn, -note.daysAgo)) })
       : speaker.say('when.undated', { when });
   }
   return speaker.say(`weather.${note.kind}`, values);

@@ -1,4 +1,4 @@
-import { formatTemperature, LOCALES, type Locale } from '@potato/core';
+import { FORMAT_LOCALES, formatTemperature, LOCALES } from '@potato/core';
 import { parseISO } from 'date-fns';
 import { compact, once } from 'es-toolkit';
 import { createInstance } from 'i18next';
@@ -11,14 +11,6 @@ import type { Statement } from '../weighing/evidence.ts';
 import type { Voice } from './voice.ts';
 
 const KMH_PER_MPH = 1.609;
-
-/** Day before month in English, and Latin digits in Hindi. */
-const FORMAT_LOCALES: Record<Locale, string> = {
-  en: 'en-GB',
-  es: 'es',
-  pt: 'pt-BR',
-  hi: 'hi-u-nu-latn',
-};
 
 const phrasebook = once(() => {
   const phrases = createInstance();
