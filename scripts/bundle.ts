@@ -2,12 +2,13 @@
 // outside the bundle, since those packages read files of their own.
 import { build } from 'esbuild';
 import { existsSync } from 'node:fs';
-import { cp, rm } from 'node:fs/promises';
+import { cp, mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { apiPath, EMPTY_DATABASE } from '../apps/api/src/paths.ts';
 import manifest from '../package.json' with { type: 'json' };
 import { ROOT } from './run.js';
 
-const DIST = join(ROOT, 'apps/api/dist');
+const DIST = apiPath('dist');
 
 /** A packed file installs on any Linux server, and on machines like the one that packed it. */
 const PLATFORMS = new Set(['linux/x64', 'linux/arm64', `${process.platform}/${process.arch}`]);
@@ -30,7 +31,10 @@ async function copyModelRuntime(): Promise<void> {
   }
 }
 
-await rm(DIST, { recursive: true, force: true });
+await mkdir(DIST, { recursive: true });
+for (const name of await readdir(DIST)) {
+  if (join(DIST, name) !== EMPTY_DATABASE) await rm(join(DIST, name), { recursive: true });
+}
 await build({
   absWorkingDir: ROOT,
   entryPoints: ['apps/api/src/cli/main.ts'],

@@ -1,5 +1,5 @@
-// Makes a checkout ready: all the steps below, or those named as arguments. It runs before anything
-// is installed, so it and its imports are plain JavaScript with no dependencies.
+// Makes a checkout ready: all the steps below, or up to the one named as an argument. It runs
+// before anything is installed, so it and its imports are plain JavaScript with no dependencies.
 import { ensureMade } from './ensureMade.js';
 import { runNode, runNpm } from './run.js';
 
@@ -11,6 +11,12 @@ const STEPS = {
     result: 'node_modules/.package-lock.json',
     // No package needs its install script, and this project's own would start this file again.
     make: () => runNpm(['install', '--no-save', '--include=dev', '--ignore-scripts']),
+  },
+  database: {
+    doing: 'Packing an empty database',
+    sources: ['package-lock.json', 'scripts/packEmptyDatabase.ts'],
+    result: 'apps/api/dist/empty-database.tar.gz',
+    make: () => runNode(['--import=tsx', 'scripts/packEmptyDatabase.ts'], { TZ: 'UTC' }),
   },
   command: {
     doing: 'Bundling the command',
@@ -33,10 +39,10 @@ const STEPS = {
   },
 };
 
-const wanted = process.argv.slice(2);
 try {
   for (const [name, step] of Object.entries(STEPS)) {
-    if (wanted.length === 0 || wanted.includes(name)) ensureMade(name, step);
+    ensureMade(name, step);
+    if (name === process.argv[2]) break;
   }
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
