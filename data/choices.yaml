@@ -66,3 +66,42 @@ product:
     hi: 'क्या आपको पता है कि वह किस तरह की दवा थी?'
   facts: [auxin_product, contact_product, glyphosate_product, residual_product, foliar_mix]
   after: [sprayed_nearby, own_spray, dirty_tank]
+course:
+  question:
+    en: 'How did it come on?'
+    es: '¿Cómo fue apareciendo?'
+    pt: 'Como isso foi aparecendo?'
+    hi: 'यह परेशानी किस तरह आई?'
+  facts: [sudden, spreading, since_emergence]
+  part: foliage
+  deniable: true
+shape_look:
+  question:
+    en: 'Look at the misshapen leaves. What else do you see?'
+    es: 'Mire las hojas deformes. ¿Qué más ve?'
+    pt: 'Olhe as folhas deformadas. O que mais você vê?'
+    hi: 'मुड़े हुए पत्तों को देखिए। और क्या दिखता है?'
+  facts: [twisted, strap_leaves, mosaic, stiff_leaves, soft_colonies, dead_tip]
+  part: foliage
+  after: [cupped, rolled]
+  deniable: true
+yellow_look:
+  question:
+    en: 'What is the yellowing like?'
+    es: '¿Cómo es el amarillamiento?'
+    pt: 'Como é o amarelado?'
+    hi: 'पीलापन किस तरह का है?'
+  facts: [even_pale, interveinal_yellow, yellow_veins, yellow_leaflet_base, mosaic, one_sided]
+  part: foliage
+  after: [yellowing]
+  deniable: true
+creature_look:
+  question:
+    en: 'Which of these did you find?'
+    es: '¿Cuál de estos encontró?'
+    pt: 'Qual destes você encontrou?'
+    hi: 'इनमें से क्या मिला?'
+  facts:
+    [soft_colonies, striped_beetles, red_larvae, jumping_beetles, hoppers, small_moths, ladybirds]
+  after: [insects, holes]
+  deniable: true

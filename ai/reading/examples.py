@@ -15,8 +15,8 @@ ROOT = Path(__file__).resolve().parents[2]
 CACHE = ROOT / ".cache" / "reading"
 PAD_PIECE = 1
 WAYS = {"-": 1, "~": 2}
-JOINED_SHARE = 0.15
-SHORT = 16
+JOINED_SHARE = 0.2
+SHORT_WORDS = 9
 
 
 @dataclass
@@ -59,8 +59,13 @@ class Corpus:
             if line["heldOut"] == held_out
         ]
 
+    def training_examples(self) -> list[Example]:
+        """Short lines come twice: they cost little, and are what growers reply with."""
+        once, again = (self.examples(held_out=False, careless_share=0.35) for _ in range(2))
+        return once + [example for example in again if len(example.grams) <= SHORT_WORDS]
+
     def epoch(self, size: int) -> Iterator[Batch]:
-        examples = join_some(self.examples(held_out=False, careless_share=0.35))
+        examples = join_some(self.training_examples())
         examples.sort(key=lambda example: len(example.pieces) + random.uniform(0, 4))
         groups = [examples[at : at + size] for at in range(0, len(examples), size)]
         random.shuffle(groups)
@@ -96,7 +101,7 @@ class Corpus:
 def join_some(examples: list[Example]) -> list[Example]:
     """Appends a short line to some others, so that no fact is known only by its company."""
     random.shuffle(examples)
-    asides = [e for e in examples if len(e.pieces) <= SHORT and not e.causes and is_movable(e)]
+    asides = [e for e in examples if len(e.grams) <= SHORT_WORDS and not e.causes and is_movable(e)]
     return [
         join(example, random.choice(asides)) if random.random() < JOINED_SHARE else example
         for example in examples

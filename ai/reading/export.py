@@ -1,4 +1,4 @@
-"""Writes the reader's graph: what was trained is inside it, and the encoder's weights stay on the hub."""
+"""Writes the reader's graph, which holds what was trained and points at the hub's weights."""
 
 import io
 import json

@@ -1,4 +1,4 @@
-"""The reader's two halves: a pretrained encoder with adapters, and a small one that reads letters."""
+"""The reader's two halves: an adapted pretrained encoder, and a small one that reads letters."""
 
 from typing import NamedTuple
 
@@ -104,7 +104,7 @@ class Meaning(nn.Module):
 
 
 class Spelling(nn.Module):
-    """Learns the words that the encoder never met: Hindi in Latin letters, regional words, typos."""
+    """Learns what the encoder never met: Hindi in Latin letters, regional words, typos."""
 
     def __init__(self, corpus: Corpus) -> None:
         super().__init__()

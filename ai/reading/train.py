@@ -63,7 +63,7 @@ def train(name: str, model: nn.Module, corpus: Corpus, epochs: int, rate: float)
     ]
     optimiser = torch.optim.AdamW(groups, rate, (0.9, 0.98), weight_decay=0.05, fused=True)
     optimiser.param_groups[1]["lr"] = min(HEAD_RATE, HEAD_BOOST * rate)
-    steps = epochs * (len(corpus.examples(held_out=False, careless_share=0)) // BATCH + 1)
+    steps = epochs * (len(corpus.training_examples()) // BATCH + 1)
     schedule = torch.optim.lr_scheduler.LambdaLR(
         optimiser, lambda step: min((step + 1) / (WARM_UP * steps), 1.02 - step / steps)
     )
@@ -83,7 +83,7 @@ def train(name: str, model: nn.Module, corpus: Corpus, epochs: int, rate: float)
 
 
 def main() -> None:
-    halves = {"meaning": (Meaning, 6, 1.5e-3), "spelling": (Spelling, 12, 3e-3)}
+    halves = {"meaning": (Meaning, 5, 1.5e-3), "spelling": (Spelling, 12, 3e-3)}
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("half", choices=halves)
     parser.add_argument("--again", action="store_true", help="go on from the last run, more gently")

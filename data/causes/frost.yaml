@@ -6,6 +6,7 @@ facts:
   always: [frost_night, sudden]
   usually:
     [
+      wilting,
       blackened,
       scorched,
       young_leaves,
@@ -19,17 +20,7 @@ facts:
       shallow_tubers,
     ]
   sometimes:
-    [
-      hollows,
-      whole_field,
-      most_of_crop,
-      wilting,
-      edge_scorch,
-      dark_blotches,
-      leaf_spots,
-      cupped,
-      yellowing,
-    ]
+    [hollows, whole_field, most_of_crop, edge_scorch, dark_blotches, leaf_spots, cupped, yellowing]
   rarely:
     [
       spreading,

@@ -4,10 +4,9 @@ parts: [foliage, tuber]
 stages: [vegetative, tuber_initiation, bulking, maturation, harvested]
 facts:
   always: [hot_weather]
-  usually: [wilting, recovers_overnight, rolled, whole_field]
+  usually: [warm_nights, wilting, recovers_overnight, rolled, whole_field]
   sometimes:
     [
-      warm_nights,
       dry_soil,
       dry_spots,
       scorched,

@@ -3,7 +3,7 @@ prevalence: occasional
 parts: [foliage, tuber]
 stages: [sprouting, vegetative, tuber_initiation, bulking]
 facts:
-  usually: [young_leaves, cupped, stunted, since_emergence, follows_ground, manure]
+  usually: [young_leaves, cupped, stunted, since_emergence, follows_ground, manure, cracks]
   sometimes:
     [
       herbicide_last_season,
@@ -24,7 +24,6 @@ facts:
       whole_field,
       most_of_crop,
       after_grass,
-      cracks,
       knobs,
     ]
   rarely:

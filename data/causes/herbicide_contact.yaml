@@ -4,26 +4,25 @@ parts: [foliage]
 stages: [sprouting, vegetative, tuber_initiation, bulking, maturation]
 facts:
   always: [sudden, new_growth_clean]
-  usually: [droplet_speckles, leaf_spots, covered_spared, sprayed_nearby, other_plants_hurt]
-  sometimes:
+  usually:
     [
       contact_product,
-      own_spray,
-      foliar_mix,
-      scorched,
-      edge_scorch,
-      field_edge,
-      strips,
-      strong_wind,
       young_leaves,
+      scorched,
+      droplet_speckles,
+      leaf_spots,
+      covered_spared,
+      sprayed_nearby,
+      other_plants_hurt,
     ]
+  sometimes: [old_leaves, own_spray, foliar_mix, edge_scorch, field_edge, strips, strong_wind]
   rarely:
     [
       spreading,
       white_mould,
       target_rings,
       twisted,
-      old_leaves,
+
       scattered,
       since_emergence,
       follows_ground,

@@ -4,11 +4,11 @@ parts: [foliage, tuber]
 stages: [vegetative, tuber_initiation, bulking, maturation]
 facts:
   always: [young_leaves]
-  usually: [cupped, twisted, sprayed_nearby, other_plants_hurt, sudden]
+  usually: [auxin_product, cupped, twisted, sprayed_nearby, other_plants_hurt, sudden, cracks]
   sometimes:
     [
       strap_leaves,
-      auxin_product,
+
       glyphosate_product,
       yellow_leaflet_base,
       yellowing,
@@ -19,7 +19,6 @@ facts:
       strong_wind,
       stunted,
       most_of_crop,
-      cracks,
       knobs,
     ]
   rarely:

@@ -3,8 +3,8 @@ prevalence: common
 parts: [foliage, tuber]
 stages: [vegetative, tuber_initiation, bulking, maturation, harvested]
 facts:
-  always: [spreading, leaf_spots, humid_weather, rusty_flesh]
-  usually: [dark_blotches, white_mould, patches]
+  always: [dark_blotches, spreading, leaf_spots, humid_weather, rusty_flesh]
+  usually: [white_mould, patches]
   sometimes:
     [
       blackened,

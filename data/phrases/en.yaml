@@ -96,6 +96,9 @@ chat:
   notUnderstood: "Sorry, I didn't follow that. Could you say it another way, or tap an answer?"
   notUnderstoodOpen: "Sorry, I didn't follow that. What do you see on the plants, and when did it start?"
   whichOne: 'Which one? Tap it below, or tell me.'
+  healthy: 'a healthy crop'
+  guessed: 'My best guess so far is {{first}}.'
+  hinted: 'I will take that as possible, not certain: {{facts}}.'
   found: 'That points to {{first}}.'
   changed: 'That changes my answer from {{before}} to {{first}}.'
   because: 'What tipped it: {{reasons}}.'
@@ -122,7 +125,7 @@ chat:
   exposure: 'Call a doctor or a poison centre now, or a vet for an animal, and take the product label with you. Get away from the chemical, take off wet clothes, and rinse skin and eyes with plenty of water.'
   thanks: "You're welcome."
   greeting: 'Hello!'
-  offtopic: 'I can only help with this potato crop.'
+  offtopic: 'I could not connect that to this potato crop. What do you see, or what would you like to know about it?'
 record:
   title: 'Potato damage record'
   date: 'Photo taken'

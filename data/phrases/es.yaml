@@ -104,6 +104,9 @@ chat:
   notUnderstood: 'Perdone, no le entendí. ¿Puede decirlo de otra forma o tocar una respuesta?'
   notUnderstoodOpen: 'Perdone, no le entendí. ¿Qué ve en las plantas y cuándo empezó?'
   whichOne: '¿Cuál? Tóquelo abajo o dígamelo.'
+  healthy: 'un cultivo sano'
+  guessed: 'Por ahora mi mejor sospecha es {{first}}.'
+  hinted: 'Lo tomo como posible, no seguro: {{facts}}.'
   found: 'Eso apunta a {{first}}.'
   changed: 'Con eso cambio mi respuesta: de {{before}} a {{first}}.'
   because: 'Lo que más pesó: {{reasons}}.'
@@ -130,7 +133,7 @@ chat:
   exposure: 'Llame ya a un médico o a un centro de toxicología, o a un veterinario si es un animal, y lleve la etiqueta del producto. Aléjese del químico, quite la ropa mojada y lave piel y ojos con mucha agua.'
   thanks: 'Con gusto.'
   greeting: '¡Hola!'
-  offtopic: 'Solo puedo ayudarle con este cultivo de papa.'
+  offtopic: 'No logré relacionar eso con este cultivo de papa. ¿Qué ve, o qué quiere saber de él?'
 record:
   title: 'Registro de daño en papa'
   date: 'Fecha de la foto'

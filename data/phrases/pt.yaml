@@ -104,6 +104,9 @@ chat:
   notUnderstood: 'Desculpe, não entendi. Pode dizer de outro jeito ou tocar numa resposta?'
   notUnderstoodOpen: 'Desculpe, não entendi. O que você vê nas plantas, e quando começou?'
   whichOne: 'Qual? Toque abaixo ou me diga.'
+  healthy: 'uma lavoura sadia'
+  guessed: 'Por enquanto a minha maior suspeita é {{first}}.'
+  hinted: 'Vou tomar como possível, não certo: {{facts}}.'
   found: 'Isso aponta para {{first}}.'
   changed: 'Com isso mudo a minha resposta: de {{before}} para {{first}}.'
   because: 'O que mais pesou: {{reasons}}.'
@@ -130,7 +133,7 @@ chat:
   exposure: 'Ligue já para um médico ou um centro de intoxicações, ou para um veterinário se for um animal, e leve o rótulo do produto. Afaste-se do químico, tire a roupa molhada e lave pele e olhos com muita água.'
   thanks: 'De nada.'
   greeting: 'Olá!'
-  offtopic: 'Só consigo ajudar com esta lavoura de batata.'
+  offtopic: 'Não consegui ligar isso a esta lavoura de batata. O que você vê, ou o que quer saber sobre ela?'
 record:
   title: 'Registro de dano em batata'
   date: 'Data da foto'

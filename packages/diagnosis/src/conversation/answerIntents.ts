@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 import type { CauseId } from '../ids.ts';
 import type { Topic } from '../knowledge/knowledge.schema.ts';
 import type { Intent } from '../reading/reading.ts';
+import { settledFacts } from '../weighing/situation.ts';
 import type { Reason, Verdict } from '../weighing/verdict.ts';
 import { weigh } from '../weighing/weigh.ts';
 import { awaitsBlightCheck } from '../wording/presentFinding.ts';
@@ -14,6 +15,10 @@ import { leaderOf, leadingFinding, mention, mentionWithConfidence } from './stan
 const TAKEN_AS_GIVEN = 80;
 const WORTH_CONSIDERING = 5;
 const MOST_ANSWERS = 3;
+const POISONOUS = [
+  { fact: 'berries', cause: 'berries' },
+  { fact: 'green_skin', cause: 'greening' },
+] as const;
 
 function why(speaker: Speaker, verdict: Verdict): string {
   const { cause } = leaderOf(verdict);
@@ -78,6 +83,14 @@ function aboutTopic(speaker: Speaker, topic: Topic, verdict: Verdict): string {
     : speaker.say('chat.assuming', { name: mention(speaker, first.cause), answer });
 }
 
+/** What the grower saw is poisonous whatever the diagnosis is. */
+function poisonWarnings(speaker: Speaker, { evidence }: Heard): string[] {
+  const settled = settledFacts(evidence);
+  return POISONOUS.filter(({ fact }) => settled.get(fact)).map(({ cause }) =>
+    speaker.text(speaker.knowledge.cause(cause).answers.eating),
+  );
+}
+
 function answerIntent(
   speaker: Speaker,
   intent: Intent,
@@ -108,6 +121,10 @@ function answerIntent(
     case 'no':
     case 'unsure':
       return null;
+    case 'eating':
+      return uniq([...poisonWarnings(speaker, heard), aboutTopic(speaker, intent, verdict)]).join(
+        ' ',
+      );
     default:
       return aboutTopic(speaker, intent, verdict);
   }

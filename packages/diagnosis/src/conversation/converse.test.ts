@@ -149,7 +149,7 @@ describe('a conversation', () => {
     ['I got some of the spray in my eyes and they burn', /^Call a doctor/],
     ['why do you think so?', /−3\u00a0°C on 4 January/],
     ['could it be early blight?', /early blight is unlikely|I give early blight/],
-    ['xqzt vbnk', /didn't follow|only help/],
+    ['xqzt vbnk', /didn't follow|could not connect/],
   ])('answers "%s"', async (text, reply) => {
     const turn = await talk(afterFrost, ['no', 'no', text]);
     expect(turn.reply).toMatch(reply);
@@ -163,6 +163,19 @@ describe('a conversation', () => {
     );
     expect([first.label, first.urgency]).toEqual(['frost', 'MEDIUM']);
     expect(reply).toContain('keep up your blight protection');
+  });
+
+  it('warns of poisonous berries on a healthy plant', async () => {
+    const healthy = caseOf({ sight: sightOf({ healthy: 0.95, pvy: 0.05 }) }, { berries: 'yes' });
+    const { reply, first } = await talk(healthy, ['can I eat them?']);
+    expect([first.label, first.suspect]).toEqual(['healthy', 'berries']);
+    expect(reply).toMatch(/poison/);
+  });
+
+  it('does not settle on frost from the word pala', async () => {
+    const { verdict } = await talk(caseOf({}), ['पाला पड़ गया, पत्ते काले हो गए'], 'hi');
+    expect(verdict.findings[0]!.confidence).toBeLessThan(80);
+    expect(verdict.findings.map(({ label }) => label)).toContain('late_blight');
   });
 
   it('never asks a question twice, and comes to an end', async () => {

@@ -119,7 +119,9 @@ export async function converse(
   const moved =
     was.cause !== now.cause || was.situation !== now.situation || was.caution !== now.caution;
   const learned =
-    heard.described || Object.values(heard.stated).some(({ value }) => value !== 'unknown');
+    heard.described ||
+    heard.hinted.length > 0 ||
+    Object.values(heard.stated).some(({ value }) => value !== 'unknown');
   const change = (learned || moved) && tellChange(speaker, earlier, verdict);
   const { evidence, next } = goOn(speaker, heard, verdict, moved || before.pending !== null);
   return {

@@ -25,11 +25,16 @@ const CHIPS: Record<ContextTag, { guess: CauseId; followUps: string[] }> = {
 
 /** Words that yield no fact must suggest a cause this strongly to count as understood. */
 const TELLING = 0.6;
+const HINTED = 0.3;
+/** An endless chat must not make each reply slower than the last. */
+const MOST_IMPRESSIONS = 30;
 
 export interface Heard {
   evidence: Evidence;
   /** What this message firmly stated. */
   stated: Record<FactId, Statement>;
+  /** What it stated with doubt, outside a question. */
+  hinted: FactId[];
   intents: Intent[];
   named: CauseId | null;
   /** Whether the words, as a whole, were taken as a description. */
@@ -100,7 +105,15 @@ export async function listen(
   const reading =
     message.text && !option ? await reader.read(message.text, before.pending) : NOTHING_READ;
   const answer = option ?? bareAnswer(knowledge, before.pending, reading);
-  const statements = { ...reading.facts, ...(answer && statementsOf(knowledge, before, answer)) };
+  // "Did the frost do this?" reports no frost.
+  const asks = reading.intents.includes('could_be');
+  const read = Object.entries(reading.facts).filter(
+    ([, { certainty }]) => !asks || certainty >= FIRM,
+  );
+  const statements = {
+    ...Object.fromEntries(read),
+    ...(answer && statementsOf(knowledge, before, answer)),
+  };
   const impression = impressionOf(message.text, reading);
   const chips = message.contextTags.map((tag) => CHIPS[tag]);
   const guessed = reading.intents.includes('guess') ? reading.named : null;
@@ -108,12 +121,19 @@ export async function listen(
     evidence: {
       ...withStatements(before, statements),
       impressions: impression
-        ? [...before.impressions.filter(({ key }) => key !== impression.key), impression]
+        ? [...before.impressions.filter(({ key }) => key !== impression.key), impression].slice(
+            -MOST_IMPRESSIONS,
+          )
         : before.impressions,
       guess: guessed ?? chips[0]?.guess ?? before.guess,
       followUps: uniq([...chips.flatMap(({ followUps }) => followUps), ...before.followUps]),
     },
     stated: pickBy(statements, ({ certainty }) => certainty >= FIRM) as Heard['stated'],
+    hinted: read.flatMap(([fact, { value, certainty }]) =>
+      value === 'yes' && certainty >= HINTED && certainty < FIRM && reading.intents.length === 0
+        ? [fact]
+        : [],
+    ),
     intents: reading.intents,
     named: reading.named,
     described: impression !== null,

@@ -12,7 +12,7 @@ export const leadingFinding = (speaker: Speaker, verdict: Verdict): Finding =>
   presentFinding(speaker, leaderOf(verdict), verdict.findings);
 
 export const mention = (speaker: Speaker, cause: RankedCause['cause']): string =>
-  inSentence(speaker.name(cause));
+  cause === 'healthy' ? speaker.say('chat.healthy') : inSentence(speaker.name(cause));
 
 /** Such as "late blight (62%)". */
 export const mentionWithConfidence = (

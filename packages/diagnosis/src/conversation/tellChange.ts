@@ -1,3 +1,4 @@
+import { LOW_CONFIDENCE } from '@potato/core';
 import { compact } from 'es-toolkit';
 import type { Verdict } from '../weighing/verdict.ts';
 import { presentReason } from '../wording/presentReason.ts';
@@ -28,6 +29,8 @@ export function tellUnderstood(
       facts: speaker.list(facts),
     });
   }
+  const hinted = heard.hinted.map((id) => speaker.fact(id, true));
+  if (hinted.length > 0) return speaker.say('chat.hinted', { facts: speaker.list(hinted) });
   const unknown = Object.keys(heard.stated);
   if (unknown.length > 0)
     return speaker.say(
@@ -53,7 +56,8 @@ function tellCause(speaker: Speaker, before: Verdict, after: Verdict): string {
       confidence: now.confidence,
     });
   }
-  if (was.cause === 'uncertain') return speaker.say('chat.found', { first });
+  if (was.cause === 'uncertain')
+    return speaker.say(now.confidence < LOW_CONFIDENCE ? 'chat.guessed' : 'chat.found', { first });
   const reasons = after.inFavour
     .slice(0, DECIDING_REASONS)
     .map((reason) => presentReason(speaker, reason, after.takenOn));

@@ -15,6 +15,7 @@ import { interpret, type Scores } from './interpret.ts';
 import { withMeasures } from './measure.ts';
 import { causeFinder } from './namedCause.ts';
 import { normalise } from './normalise.ts';
+import { doubtPala } from './pala.ts';
 import { passagesOf } from './passages.ts';
 import { INTENTS, type Reader } from './reading.ts';
 
@@ -70,7 +71,10 @@ export async function loadReader(knowledge: Knowledge, options: ModelOptions): P
       const normalised = normalise(text);
       const scores = await Promise.all(passagesOf(normalised).map(score));
       const { facts, ...reading } = interpret(labels, scores, pendingQuestion);
-      return { ...reading, facts: withMeasures(facts, normalised), named: findCause(normalised) };
+      return doubtPala(
+        { ...reading, facts: withMeasures(facts, normalised), named: findCause(normalised) },
+        normalised,
+      );
     },
   };
 }

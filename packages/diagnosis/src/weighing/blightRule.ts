@@ -32,7 +32,8 @@ export function watchBlight(evidence: Evidence, odds: Odds): BlightWatch {
   const ruledOut = checks.every((check) => firmAnswer(evidence, check) === 'no');
   const byPhoto = evidence.sight?.causes.late_blight ?? 0;
   const suggested =
-    Math.max(byPhoto, odds.late_blight) >= SUGGESTED ||
+    byPhoto >= SUGGESTED ||
+    odds.late_blight >= Math.max(SUGGESTED, ...Object.values(odds)) ||
     seenSigns(evidence).includes('blackened') ||
     WARNING_SIGNS.some((sign) => firmAnswer(evidence, sign) === 'yes');
   return {

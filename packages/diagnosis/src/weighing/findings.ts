@@ -12,7 +12,7 @@ const WORTH_LISTING = 0.002;
 const WORTH_NAMING = 0.12;
 const SURELY_HEALTHY = 70;
 /** No photo or description earns more than this without a laboratory. */
-const HIGHEST_CONFIDENCE = 98;
+const HIGHEST_CONFIDENCE = 97;
 
 interface Candidate {
   cause: Cause;
@@ -29,14 +29,16 @@ const atLeast = (urgency: Urgency, floor: Urgency): Urgency =>
   isMoreUrgent(floor, urgency) ? floor : urgency;
 
 /** Healthy, old age and berries all mean that nothing is wrong, so they stand as one finding. */
-function candidates(knowledge: Knowledge, odds: Odds): Candidate[] {
+function candidates(knowledge: Knowledge, odds: Odds, hasBerries: boolean): Candidate[] {
   const ranked = likeliestFirst(knowledge, odds);
   const harmless = ranked.filter(({ category }) => category === 'healthy');
+  // Berries are poisonous, so their warning must not hide behind "healthy".
+  const shown = hasBerries ? knowledge.cause('berries') : harmless[0];
   return ranked
-    .filter((cause) => !harmless.includes(cause, 1))
+    .filter((cause) => cause === shown || !harmless.includes(cause))
     .map((cause) => ({
       cause,
-      share: cause === harmless[0] ? sumBy(harmless, ({ id }) => odds[id]) : odds[cause.id],
+      share: cause === shown ? sumBy(harmless, ({ id }) => odds[id]) : odds[cause.id],
     }))
     .sort((one, other) => other.share - one.share);
 }
@@ -69,8 +71,8 @@ export function rankFindings(
   odds: Odds,
   watch: BlightWatch,
 ): RankedCause[] {
-  const ranked = candidates(knowledge, odds);
   const settled = settledFacts(evidence);
+  const ranked = candidates(knowledge, odds, settled.get('berries') === true);
   const bestShare = ranked[0]?.share ?? 0;
   const unnamed = bestShare < WORTH_NAMING;
 

@@ -8,7 +8,8 @@ import { answerRatio } from './likelihood.ts';
 export const WEIGHTS = { readFact: 0.45, impression: 0.8, impressionFloor: 0.004 };
 const GUESS_RATIO = 1.5;
 const CORRECTED = 0.25;
-const WITHOUT_FACTS = 0.6;
+/** A few words fit many causes, so an impression counts in full only from three facts on. */
+const SPARSE = { least: 0.4, eachFact: 0.2 };
 
 export interface StatedFact {
   fact: Fact;
@@ -46,11 +47,13 @@ export function statedFacts(
 /** Messages that report the same facts share one voice, and a corrected message loses most of its own. */
 function impressionWeight({ facts }: Impression, { impressions, statements }: Evidence): number {
   const reported = Object.entries(facts);
-  if (reported.length === 0) return WITHOUT_FACTS;
-  const share = meanBy(
-    reported,
-    ([id, value]) => 1 / impressions.filter((other) => other.facts[id] === value).length,
-  );
+  if (reported.length === 0) return SPARSE.least;
+  const share =
+    Math.min(1, SPARSE.least + SPARSE.eachFact * reported.length) *
+    meanBy(
+      reported,
+      ([id, value]) => 1 / impressions.filter((other) => other.facts[id] === value).length,
+    );
   return reported.some(([id, value]) => statements[id]?.value !== value)
     ? share * CORRECTED
     : share;

@@ -6,6 +6,8 @@ import { oddsFrom, type Odds } from './odds.ts';
 
 const PREVALENCE = { common: 1, occasional: 0.5, rare: 0.15 };
 const ON_WRONG_PART = 0.03;
+/** Photos seldom settle weather, herbicide or the blight that they mimic, so open cases hold more of them. */
+const LEFT_OPEN = 3;
 
 /** Kept back from the photo's verdict for causes that its signs fit, so that words can raise any cause. */
 const FOR_SIGNS = 0.015;
@@ -18,7 +20,9 @@ function signOdds(knowledge: Knowledge, evidence: Evidence): Odds {
   return oddsFrom(knowledge, (cause) =>
     signs.reduce(
       (weight, sign) => weight * answerRatio(cause, sign, part, true),
-      PREVALENCE[cause.prevalence] * (cause.parts.includes(part) ? 1 : ON_WRONG_PART),
+      PREVALENCE[cause.prevalence] *
+        (cause.category === 'environmental' || cause.id === 'late_blight' ? LEFT_OPEN : 1) *
+        (cause.parts.includes(part) ? 1 : ON_WRONG_PART),
     ),
   );
 }
