@@ -13,6 +13,8 @@ const LEFT_OPEN = 3;
 const FOR_SIGNS = 0.015;
 /** What a cause lends to each look-alike that only the weather or the field's history can reveal. */
 const FOR_LOOK_ALIKE = 0.015;
+/** Frost gets this much more when the foliage is blackened, which no photo tells from blight. */
+const FOR_FROST = 0.025;
 
 function signOdds(knowledge: Knowledge, evidence: Evidence): Odds {
   const part = partOf(evidence);
@@ -30,8 +32,10 @@ function signOdds(knowledge: Knowledge, evidence: Evidence): Odds {
 /** The odds from the photo alone, or from how common each cause is when there is no photo. */
 export function photoOdds(knowledge: Knowledge, evidence: Evidence): Odds {
   const bySigns = signOdds(knowledge, evidence);
-  const shares = evidence.sight?.causes;
-  if (!shares) return bySigns;
+  if (!evidence.sight) return bySigns;
+  const { causes: shares, signs } = evidence.sight;
+  const lentShare = ({ id }: Cause) =>
+    FOR_LOOK_ALIKE + (id === 'frost' ? FOR_FROST * (signs.blackened ?? 0) : 0);
   const lentTo = (cause: Cause) =>
     cause.category === 'environmental' && cause.parts.includes(partOf(evidence))
       ? sumBy(cause.lookAlikes, (id) => (id === 'healthy' ? 0 : (shares[id] ?? 0)))
@@ -39,7 +43,7 @@ export function photoOdds(knowledge: Knowledge, evidence: Evidence): Odds {
   return oddsFrom(
     knowledge,
     (cause) =>
-      Math.max(shares[cause.id] ?? 0, FOR_LOOK_ALIKE * lentTo(cause)) +
+      Math.max(shares[cause.id] ?? 0, lentShare(cause) * lentTo(cause)) +
       FOR_SIGNS * bySigns[cause.id],
   );
 }
