@@ -57,6 +57,7 @@ const afterFrost = { ...blackened, weather: week({ tMin: 7 }, { 2: { tMin: -3 } 
 describe('the reader', () => {
   it.each([
     ['we had a frost last night', { frost_night: 'yes' }],
+    ['we had a frost and the leaves are pale', { frost_night: 'yes' }],
     ['we had no frost last night', { frost_night: 'no' }],
     ['had to scrape the car on Tuesday', { frost_night: 'yes' }],
     ['it got down to 27F', { frost_night: 'yes' }],
@@ -163,6 +164,11 @@ describe('a conversation', () => {
     );
     expect([first.label, first.urgency]).toEqual(['frost', 'MEDIUM']);
     expect(reply).toContain('keep up your blight protection');
+  });
+
+  it('comes back to the mould check that a chip interrupted', async () => {
+    const { question } = await talk(blackened, [{ contextTags: ['wind'] }, 'no', 'no']);
+    expect(question?.id).toBe('white_mould');
   });
 
   it('warns of poisonous berries on a healthy plant', async () => {

@@ -52,9 +52,9 @@ function closing(speaker: Speaker, verdict: Verdict): string {
 }
 
 /** The grower passed over a blight check: it stays pending for one more message. */
-function skippedCheck({ evidence, chipped }: Heard, verdict: Verdict): string | null {
+function skippedCheck({ evidence }: Heard, verdict: Verdict): string | null {
   const { pending, asked, statements } = evidence;
-  if (!pending || chipped || statements[pending]?.value === 'unknown') return null;
+  if (!pending || statements[pending]?.value === 'unknown') return null;
   const firstTime = asked.indexOf(pending) === asked.lastIndexOf(pending);
   return firstTime && awaitsBlightCheck(leaderOf(verdict)) && verdict.questions.includes(pending)
     ? pending
@@ -68,11 +68,13 @@ function goOn(
   adviceIsNew: boolean,
 ): { evidence: Evidence; next: string | null } {
   const skipped = skippedCheck(heard, verdict);
-  if (skipped) {
+  if (skipped && !heard.chipped) {
     const evidence = { ...heard.evidence, asked: [...heard.evidence.asked, skipped] };
     return { evidence, next: speaker.say('chat.stillOpen', { fact: speaker.fact(skipped, true) }) };
   }
-  const evidence = askNext(speaker.knowledge, heard.evidence);
+  // A chip's own questions go first, and the check that it interrupted comes back after them.
+  const asked = heard.evidence.asked.filter((question) => question !== skipped);
+  const evidence = askNext(speaker.knowledge, { ...heard.evidence, asked });
   if (evidence.pending) return { evidence, next: presentQuestion(speaker, evidence.pending).text };
   return {
     evidence,

@@ -28,7 +28,8 @@ const SPANS = [
 const NAMED_DAYS = [
   {
     days: 2,
-    pattern: /night before last|\b(anteanoche|antenoche|anteayer|antier|anteontem|parso)|परसों/,
+    pattern:
+      /night before last|day before yesterday|\b(anteanoche|antenoche|anteayer|antier|anteontem|parso)|परसों/,
   },
   { days: 1, pattern: /last night|yesterday|\b(anoche|ayer|ontem|kal raa?t)\b|कल रात/ },
 ];

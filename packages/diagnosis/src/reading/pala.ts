@@ -1,7 +1,8 @@
 import type { Reading } from './reading.ts';
 
-const PALA = /\bpaa?l[ae]\b|पाल[ाे]/;
-const ICE = /\b(ice|frost|baa?ra?[fp]h?|jam\w*|papdi|parat)\b|बर्फ|जम|पपडी|परत/;
+const PALA = /\bpaa?la\b|\bpaa?le (se|ki|ka)\b|पाल[ाे]/;
+const ICE =
+  /\b(ice|frost|hela\w+|helo|gea\w+|geou|baa?ra?[fp]h?|jam\w*|papdi|parat)\b|बर्फ|जम|पपडी|परत/;
 const EVEN = 0.5;
 
 /** Hindi also says pala for the cold fog that brings blight, so without a word of ice both stay open. */

@@ -18,6 +18,10 @@ it.each([
   ['mínima de 1,2ºC', [1]],
   ['रात में तापमान २ डिग्री', [2]],
   ['minus 4 last night', [-4]],
+  ['It was 40 degrees and the low leaves scorched', [40]],
+  ['Highs of 38 and lows of 24', [38, 24]],
+  ['it has hit 2 fields so far', []],
+  ['dose para 1 hectare', []],
   ['2-3 days, on 40 acres, hit 30 plants', []],
   ['he sprayed 2,4-D and 10-20-20', []],
 ])('reads the temperatures in "%s"', (text, expected) => {
@@ -34,6 +38,7 @@ it.each([
   ['तीन दिन पहले', 3],
   ['parso pala pada', 2],
   ['last night', 1],
+  ['the day before yesterday', 2],
   ['for three days', null],
 ])('reads when "%s" was', (text, days) => expect(findDaysAgo(normalise(text))).toBe(days));
 

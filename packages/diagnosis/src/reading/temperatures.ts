@@ -19,13 +19,14 @@ const NUMBER = new RegExp(
 );
 /** What stands before a number that is a temperature though it has no unit. */
 const BARE_CUE =
-  /(\b(down to|dropped to|dipped to|fell to|(lows?|highs?) (of|was|were)|read|showed|hit|temps?|temperatur[ea]s?|thermometers?|termometro|minima|maxima|bajo a|marco|marcou|caiu pra|tapman|para)|तापमान|पारा)( \S{1,6})? $/;
-/** What follows a number that counts something. */
-const COUNTED =
-  /^ ?(%|(days?|nights?|weeks?|months?|years?|h|hrs?|hours?|am|pm|mph|km|mm|cm|m|ft|inch|inches|acres?|ha|rows?|plants?|dias?|noches?|noites?|semanas?|horas?|plantas?|din|bigha)\b|दिन|बीघा)/;
-/** English speakers who write of cold and give 28 mean Fahrenheit. */
+  /(\b(down to|dropped to|dipped to|fell to|(lows?|highs?) (of|was|were)|read|showed|hit|temps?|temperatur[ea]s?|thermometers?|termometro|minima|maxima|bajo a|marco|marcou|caiu pra|tapman)|तापमान|पारा)( \S{1,6})? $/;
+/** What may follow it. Any other word is likely to be a thing that it counts. */
+const BARE_END =
+  /^($|[.,;!?)।]|-\d| (at|in|on|for|last|this|all|and|but|or|twice|here|overnight|yesterday|today|en|de|y|anoche|ayer|na|no|e|ontem|tha|hai|tak)\b| (था|है|तक|पर))/;
+/** English speakers who write of cold, and not of heat, mean Fahrenheit by 28. */
 const COLD_IN_ENGLISH =
-  /\b(down to|dropped|dipped|fell to|lows?|froze\w*|frost\w*|freez\w*|ice|cold|chilly|dawn)\b/;
+  /\b(down to|dropped to|dipped|fell to|lows? (of|was|were)|froze\w*|frost\w*|freez\w*|ice|cold|chilly|dawn)\b/;
+const HEAT_IN_ENGLISH = /\b(hot|heat\w*|highs?|warm|baking|scorching)\b/;
 
 const HOTTEST_CELSIUS = 52;
 const COLDEST_FAHRENHEIT = 18;
@@ -37,11 +38,12 @@ export function findTemperatures(text: string): Temperature[] {
     const end = index + words.length;
     const bare = !(degrees ?? unit ?? below);
     const cued = minus ?? BARE_CUE.test(text.slice(0, index));
-    if (bare && (!cued || COUNTED.test(text.slice(end)))) return [];
+    if (bare && (!cued || !BARE_END.test(text.slice(end)))) return [];
     const value = Number(digits.replace(',', '.')) * ((minus ?? below) ? -1 : 1);
     const fahrenheit = unit
       ? unit.startsWith('f')
-      : value > HOTTEST_CELSIUS || (value >= COLDEST_FAHRENHEIT && COLD_IN_ENGLISH.test(text));
+      : value > HOTTEST_CELSIUS ||
+        (value >= COLDEST_FAHRENHEIT && COLD_IN_ENGLISH.test(text) && !HEAT_IN_ENGLISH.test(text));
     const celsius = fahrenheit ? fahrenheitToCelsius(value) : value;
     return celsius > HOTTEST_CELSIUS ? [] : [{ celsius, end }];
   });

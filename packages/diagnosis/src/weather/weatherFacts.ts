@@ -73,9 +73,9 @@ function hotDays(days: PastDay[], part: Part): WeatherFact | null {
   return {
     fact: 'hot_weather',
     causes: ['heat_stress'],
-    // Three days of 32 °C count in full, and so does one of 42 °C.
+    // Three days of 32 °C count in full, and so does one of 42 °C, but no run of 29 °C.
     shown: Math.min(
-      1,
+      ramp(hottest.value, MILD_DAY, 32),
       sumBy(highs, ({ value, weight }) => ramp(value, MILD_DAY, 42) * weight),
     ),
     cleared: hottest.value > MILD_DAY ? 0 : coverage(highs, delay),
