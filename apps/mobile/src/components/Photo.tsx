@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import {
   Image,
+  Platform,
   StyleSheet,
   View,
   type ImageURISource,
@@ -21,6 +22,9 @@ interface FrameProps {
   fit?: 'cover' | 'contain';
 }
 
+/** Android sends a source's headers, and so the token, only when it comes in a list. */
+const withHeadersKept = (source: ImageURISource) => (Platform.OS === 'android' ? [source] : source);
+
 export function Photo({ source, style, label, fit }: FrameProps & { source?: ImageURISource }) {
   return (
     <View
@@ -30,7 +34,7 @@ export function Photo({ source, style, label, fit }: FrameProps & { source?: Ima
       style={[styles.frame, style]}
     >
       {source ? (
-        <Image source={source} resizeMode={fit ?? 'cover'} style={styles.image} />
+        <Image source={withHeadersKept(source)} resizeMode={fit ?? 'cover'} style={styles.image} />
       ) : (
         <Icon name="image-outline" size={28} color="outline" />
       )}
