@@ -33,7 +33,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               aria-selected={selected}
               label={t(`common.tabs.${name}`)}
               accessibilityHint={badge ? `${t('alerts.unread')}: ${badge}` : undefined}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
               style={styles.tab}
             >
               <View style={[styles.pill, selected && styles.selectedPill]}>
