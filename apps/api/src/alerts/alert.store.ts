@@ -1,5 +1,5 @@
 import { shiftDay, URGENCIES, type RiskDay } from '@potato/core';
-import { and, eq, getTableColumns, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { differenceBy, groupBy, isEqual, keyBy, sortBy } from 'es-toolkit';
 import type { Database } from '../db/database.ts';
 import { afterCursor, newestFirst, type PageQuery } from '../db/paging.ts';
@@ -28,12 +28,12 @@ const currentAlerts = (db: Database, rows: FieldRow[], since: string) =>
     )
     .orderBy(alerts.createdAt, alerts.id);
 
-export const listAlerts = (db: Database, userId: string, query: PageQuery) =>
+export const listAlerts = (db: Database, userId: string, query: PageQuery, filter?: SQL) =>
   db
     .select({ id: alerts.id, createdAt: alerts.createdAt, alert: alerts, fieldName: fields.name })
     .from(alerts)
     .innerJoin(fields, eq(fields.id, alerts.fieldId))
-    .where(and(shownTo(userId), afterCursor(alerts, query)))
+    .where(and(shownTo(userId), afterCursor(alerts, query), filter))
     .orderBy(newestFirst(alerts))
     .limit(query.limit + 1);
 

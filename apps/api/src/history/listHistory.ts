@@ -1,12 +1,13 @@
 import { URGENCIES, type HistoryItem, type Page } from '@potato/core';
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { listAlerts } from '../alerts/alert.store.ts';
 import { presentAlert } from '../alerts/presentAlert.ts';
 import { listCases } from '../analyses/analysis.store.ts';
 import { presentAnalysis } from '../analyses/presentAnalysis.ts';
 import type { Context } from '../context.ts';
 import type { Database } from '../db/database.ts';
-import { afterCursor, newestFirst, pageQuerySchema, toPage } from '../db/paging.ts';
+import { pageQuerySchema, toPage } from '../db/paging.ts';
 import { analyses } from '../db/tables/analyses.table.ts';
 import { alerts, fields } from '../db/tables/fields.table.ts';
 import type { UserRow } from '../db/tables/users.table.ts';
@@ -39,21 +40,7 @@ function findAlerts(db: Database, userId: string, query: HistoryQuery, terms: Se
   const matches = terms.map(({ risks, fieldIds }) =>
     or(inArray(alerts.riskLabel, risks), inArray(alerts.fieldId, fieldIds)),
   );
-  return db
-    .select({ id: alerts.id, createdAt: alerts.createdAt, alert: alerts, fieldName: fields.name })
-    .from(alerts)
-    .innerJoin(fields, eq(fields.id, alerts.fieldId))
-    .where(
-      and(
-        eq(fields.userId, userId),
-        isNull(alerts.deletedAt),
-        afterCursor(alerts, query),
-        ...commonFilters(alerts, query),
-        ...matches,
-      ),
-    )
-    .orderBy(newestFirst(alerts))
-    .limit(query.limit + 1);
+  return listAlerts(db, userId, query, and(...commonFilters(alerts, query), ...matches));
 }
 
 export async function listHistory(
