@@ -10,7 +10,7 @@ import { Tappable } from '../../components/Tappable.tsx';
 import { Text } from '../../components/Text.tsx';
 import { UrgencyBadge } from '../../components/UrgencyBadge.tsx';
 import { useFormat } from '../../hooks/useFormat.ts';
-import { findingName } from '../../i18n/findingName.ts';
+import { revisionNote } from '../../i18n/revisionNote.ts';
 import { recordOf, titleOf, urgencyOf } from '../../history/historyItem.ts';
 import { styles } from './styles/history.styles.ts';
 
@@ -31,12 +31,7 @@ export function HistoryCard({ item, onOpen, onDelete }: Props) {
 
   function describe({ findings: [finding], previous, rejectMessage }: Analysis) {
     if (!finding) return [rejectMessage];
-    const before = previous && {
-      name: findingName(previous),
-      confidence: previous.confidence,
-      urgency: t(`common.urgency.${previous.urgency}`),
-    };
-    return [t('result.confidence', finding), before && t('result.previous', before)];
+    return [t('result.confidence', finding), previous && revisionNote(previous)];
   }
   const [detail, revision] = item.kind === 'alert' ? [item.alert.reason] : describe(item.analysis);
   const spoken = [title, origin, detail, urgency && t(`common.urgency.${urgency}`), revision];

@@ -14,7 +14,7 @@ import { Text } from '../../components/Text.tsx';
 import { useOpenChat } from '../../hooks/useConversation.ts';
 import { useUser } from '../../hooks/useUser.ts';
 import { errorText } from '../../i18n/errorText.ts';
-import { findingName } from '../../i18n/findingName.ts';
+import { revisionNote } from '../../i18n/revisionNote.ts';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Advice } from './Advice.tsx';
 import { Alternatives } from './Alternatives.tsx';
@@ -80,16 +80,7 @@ export function Diagnosed({ analysis, finding }: { analysis: Analysis; finding: 
       {finding.confidence < LOW_CONFIDENCE && (
         <Notice tone="warning" icon="help-circle" text={t('result.lowConfidence')} />
       )}
-      {previous && (
-        <Notice
-          icon="swap-horizontal"
-          text={t('result.previous', {
-            name: findingName(previous),
-            confidence: previous.confidence,
-            urgency: t(`common.urgency.${previous.urgency}`),
-          })}
-        />
-      )}
+      {previous && <Notice icon="swap-horizontal" text={revisionNote(previous)} />}
       {finding.reporting !== null && <Notice tone="warning" icon="flag" text={finding.reporting} />}
       <OfflineNotice />
       <QuickQuestions key={String(focused)} analysis={analysis} />

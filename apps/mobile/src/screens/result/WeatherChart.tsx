@@ -1,4 +1,4 @@
-import { degreesIn, formatTemperature, type ChartDay } from '@potato/core';
+import { formatDegrees, formatTemperature, type ChartDay } from '@potato/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../../constants/colors.ts';
@@ -37,7 +37,7 @@ export function WeatherChart({ days }: { days: ChartDay[] }) {
   const coldestDay = days.findLast(({ tMin }) => tMin === coldest);
   const hottestDay = days.findLast(({ tMax }) => tMax === hottest);
   const figure = (celsius: number | null, shown: boolean) =>
-    celsius !== null && shown ? `${Math.round(degreesIn(units, celsius))}°`.replace('-', '−') : '';
+    celsius !== null && shown ? formatDegrees(celsius, units) : '';
 
   const inWords = (day: ChartDay) =>
     [

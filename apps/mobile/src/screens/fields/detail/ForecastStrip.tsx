@@ -1,4 +1,4 @@
-import { degreesIn, formatTemperature, type Alert, type Outlook } from '@potato/core';
+import { formatDegrees, formatTemperature, type Alert, type Outlook } from '@potato/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { colors, urgencyColors } from '../../../../constants/colors.ts';
@@ -32,7 +32,7 @@ function DayColumn({ day, alert, depthOf }: DayProps) {
   const { date, tMin, tMax, precipMm, marks } = day;
 
   const degrees = (celsius: number | null) =>
-    celsius === null ? UNKNOWN : `${Math.round(degreesIn(units, celsius))}°`.replace('-', '−');
+    celsius === null ? UNKNOWN : formatDegrees(celsius, units);
   const spokenDegrees = (celsius: number | null) =>
     celsius === null ? UNKNOWN : formatTemperature(celsius, units);
   const rain = precipMm === null ? UNKNOWN : format.number(precipMm, precipMm < 1 ? 1 : 0);
