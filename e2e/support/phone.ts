@@ -8,7 +8,7 @@ import { es } from '../../apps/mobile/src/i18n/es/index.ts';
 import { hi } from '../../apps/mobile/src/i18n/hi/index.ts';
 import { pt } from '../../apps/mobile/src/i18n/pt/index.ts';
 
-export const SCREEN = { width: 360, height: 640 };
+const SCREEN = { width: 360, height: 640 };
 
 /** The app's own texts by key, so that one test can run in any language. */
 export function textsIn(locale: Locale) {

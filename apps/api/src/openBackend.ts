@@ -8,7 +8,7 @@ import { JOBS } from './queue/jobs.ts';
 import { Queue } from './queue/queue.ts';
 import type { Settings } from './settings.ts';
 
-export interface OpenBackend extends Backend {
+interface OpenBackend extends Backend {
   close(): Promise<void>;
 }
 

@@ -13,7 +13,7 @@ import type { Settings } from './settings.ts';
 /** After this long, a stopping server cuts the requests that are still trickling in. */
 const DRAIN_MS = 20_000;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   log: Logger;
   trial: boolean;
@@ -21,7 +21,7 @@ export interface ServerOptions {
   loadDiagnoser(): Promise<Diagnoser>;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   context: Context;
   /** Finishes the requests and jobs in hand, then closes the database. */

@@ -15,7 +15,7 @@ const FAIR = {
   windDirection: 270,
   humidHours: 0,
 };
-export type StubDay = { [Reading in keyof typeof FAIR]?: number | null };
+type StubDay = { [Reading in keyof typeof FAIR]?: number | null };
 
 /** `offset` is 0 for today in the place's time zone, -1 for yesterday and 1 for tomorrow. */
 export type StubWeather = (offset: number, place: { lat: number; lon: number }) => StubDay | false;

@@ -6,7 +6,6 @@ export const CATEGORIES = [
   'environmental',
   'healthy',
 ] as const;
-export type Category = (typeof CATEGORIES)[number];
 
 export const CAUSES = [
   'late_blight',

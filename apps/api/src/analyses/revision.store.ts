@@ -33,7 +33,7 @@ export async function storeTurn(
     .where(eq(analyses.id, analysis.id));
 }
 
-export interface Refinement<Taken extends Turn> {
+interface Refinement<Taken extends Turn> {
   /** Null when there is nothing to do, as for a retry. It may be called again. */
   think(current: DiagnosedCase): Promise<Taken | null>;
   /** Stores whatever else belongs with the turn, in the same transaction. */

@@ -9,7 +9,7 @@ const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 
 /** A village may share one network address, so those limits are wide. */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesForEmail: { most: 5, seconds: 15 * MINUTE, of: 'sign-in codes' },
   dailyCodesForEmail: { most: 20, seconds: 24 * HOUR, of: 'sign-in codes' },
   codesFromNetwork: { most: 300, seconds: HOUR, of: 'sign-in codes' },

@@ -3,7 +3,7 @@ import { addMonths } from 'date-fns';
 import { z } from 'zod';
 
 /** One paid period. A renewal is another payment, with its own reference. */
-export interface Payment {
+interface Payment {
   paymentRef: string;
   period: BillingPeriod;
   currentPeriodEnd: Date;

@@ -3,10 +3,10 @@ import type { Backend } from '../context.ts';
 import { grantOperator, grantPro } from '../users/grants.ts';
 
 /** What commands can do to the stored data. Each takes plain JSON, and resolves to a line to print. */
-export const ERRANDS = { checkAllFields, grantOperator, grantPro };
+const ERRANDS = { checkAllFields, grantOperator, grantPro };
 
-export type ErrandName = keyof typeof ERRANDS;
-export type ErrandInput<Name extends ErrandName> = Parameters<(typeof ERRANDS)[Name]>[1];
+type ErrandName = keyof typeof ERRANDS;
+type ErrandInput<Name extends ErrandName> = Parameters<(typeof ERRANDS)[Name]>[1];
 
 export interface Errand<Name extends ErrandName = ErrandName> {
   name: Name;

@@ -5,7 +5,7 @@ import type { Database } from '../db/database.ts';
 import { dailyWeather, fields } from '../db/tables/fields.table.ts';
 import { DAILY_VARIABLES } from './readReply.ts';
 
-export type WeatherRow = typeof dailyWeather.$inferSelect;
+type WeatherRow = typeof dailyWeather.$inferSelect;
 
 const COLUMNS = Object.entries(getTableColumns(dailyWeather));
 const ROW_TYPE = sql.raw(COLUMNS.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join());

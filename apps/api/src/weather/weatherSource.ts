@@ -10,7 +10,7 @@ const ARCHIVE_LAG_DAYS = 5;
 const MAX_SILENCES_IN_A_ROW = 3;
 const BUSY_STATUSES = [429, 502, 503, 504];
 
-export interface Site {
+interface Site {
   lat: number;
   lon: number;
   /** The first day wanted. */

@@ -12,7 +12,7 @@ import {
   type QueuedPhoto,
 } from './queuedPhoto.ts';
 
-export type NewPhoto = Pick<QueuedPhoto, 'scope' | 'fieldId' | 'takenAt'> & { uri: string };
+type NewPhoto = Pick<QueuedPhoto, 'scope' | 'fieldId' | 'takenAt'> & { uri: string };
 
 interface QueueState {
   photos: QueuedPhoto[];

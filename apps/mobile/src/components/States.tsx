@@ -50,7 +50,7 @@ export function LoadingState() {
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const mood = errorCode(error) === 'offline' ? 'asleep' : 'worried';
   return (

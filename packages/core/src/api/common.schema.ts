@@ -4,7 +4,6 @@ export const instantSchema = z.iso.datetime({ offset: true });
 export const daySchema = z.iso.date();
 
 export const errorSchema = z.object({ code: z.string(), message: z.string() });
-export type ApiError = z.infer<typeof errorSchema>;
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

@@ -21,7 +21,7 @@ export const messageInputSchema = z
   });
 export type MessageInput = z.infer<typeof messageInputSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.uuid(),
   conversationId: z.uuid(),
   role: z.enum(['user', 'assistant']),

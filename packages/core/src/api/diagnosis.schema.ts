@@ -52,7 +52,7 @@ export const takenFactSchema = z.object({
 export type TakenFact = z.infer<typeof takenFactSchema>;
 
 /** Temperatures are in °C. */
-export const chartDaySchema = z.object({
+const chartDaySchema = z.object({
   date: z.iso.date(),
   tMin: z.number().nullable(),
   tMax: z.number().nullable(),
@@ -60,7 +60,7 @@ export const chartDaySchema = z.object({
 });
 export type ChartDay = z.infer<typeof chartDaySchema>;
 
-export const reasonsSchema = z.object({
+const reasonsSchema = z.object({
   seen: z.array(z.string()),
   inFavour: z.array(z.string()),
   against: z.array(z.string()),

@@ -64,7 +64,7 @@ export const fieldSchema = z.object({
 });
 export type Field = z.infer<typeof fieldSchema>;
 
-export const dailyWeatherSchema = z.object({
+const dailyWeatherSchema = z.object({
   date: daySchema,
   tMin: z.number().nullable(),
   tMax: z.number().nullable(),

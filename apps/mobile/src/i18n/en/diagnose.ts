@@ -28,7 +28,6 @@ export const diagnose = {
   dateInvalid: 'Pick today or an earlier day.',
   today: 'Today',
   yesterday: 'Yesterday',
-  otherPhoto: 'Pick another photo',
   analyse: 'Diagnose this photo',
   waitingTitle: 'Looking at your photo',
   sending: 'Sending the photo…',

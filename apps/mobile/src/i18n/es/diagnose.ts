@@ -28,7 +28,6 @@ export const diagnose = {
   dateInvalid: 'Elija hoy o un día anterior.',
   today: 'Hoy',
   yesterday: 'Ayer',
-  otherPhoto: 'Elegir otra foto',
   analyse: 'Diagnosticar esta foto',
   waitingTitle: 'Revisando su foto',
   sending: 'Enviando la foto…',

@@ -28,7 +28,6 @@ export const diagnose = {
   dateInvalid: 'आज या उससे पहले की तारीख चुनें।',
   today: 'आज',
   yesterday: 'कल',
-  otherPhoto: 'दूसरी फ़ोटो चुनें',
   analyse: 'इस फ़ोटो की जाँच करें',
   waitingTitle: 'आपकी फ़ोटो देखी जा रही है',
   sending: 'फ़ोटो भेजी जा रही है…',

@@ -28,7 +28,6 @@ export const diagnose = {
   dateInvalid: 'Escolha hoje ou um dia anterior.',
   today: 'Hoje',
   yesterday: 'Ontem',
-  otherPhoto: 'Escolher outra foto',
   analyse: 'Diagnosticar esta foto',
   waitingTitle: 'Analisando sua foto',
   sending: 'Enviando a foto…',

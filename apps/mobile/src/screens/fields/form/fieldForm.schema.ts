@@ -27,7 +27,7 @@ export const fieldFormSchema = z
     regionLabel: label,
   }));
 
-export type FieldValues = z.input<typeof fieldFormSchema>;
+type FieldValues = z.input<typeof fieldFormSchema>;
 export type FieldForm = UseFormReturn<FieldValues, unknown, FieldInput>;
 
 export const MAX_VARIETY_LENGTH = rules.variety.unwrap().unwrap().maxLength ?? undefined;
