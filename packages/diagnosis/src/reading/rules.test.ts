@@ -22,6 +22,7 @@ it.each([
   ['Highs of 38 and lows of 24', [38, 24]],
   ['it has hit 2 fields so far', []],
   ['dose para 1 hectare', []],
+  ['No frost, it has been 25 degrees', [25]],
   ['2-3 days, on 40 acres, hit 30 plants', []],
   ['he sprayed 2,4-D and 10-20-20', []],
 ])('reads the temperatures in "%s"', (text, expected) => {

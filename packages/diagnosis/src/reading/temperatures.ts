@@ -25,7 +25,7 @@ const BARE_END =
   /^($|[.,;!?)।]|-\d| (at|in|on|for|last|this|all|and|but|or|twice|here|overnight|yesterday|today|en|de|y|anoche|ayer|na|no|e|ontem|tha|hai|tak)\b| (था|है|तक|पर))/;
 /** English speakers who write of cold, and not of heat, mean Fahrenheit by 28. */
 const COLD_IN_ENGLISH =
-  /\b(down to|dropped to|dipped|fell to|lows? (of|was|were)|froze\w*|frost\w*|freez\w*|ice|cold|chilly|dawn)\b/;
+  /(?<!\b(?:no|not|never|any|without) (?:a )?)\b(down to|dropped to|dipped|fell to|lows? (of|was|were)|froze\w*|frost\w*|freez\w*|ice|cold|chilly|dawn)\b/;
 const HEAT_IN_ENGLISH = /\b(hot|heat\w*|highs?|warm|baking|scorching)\b/;
 
 const HOTTEST_CELSIUS = 52;

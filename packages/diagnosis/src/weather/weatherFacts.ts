@@ -105,7 +105,9 @@ function warmNights(days: PastDay[], part: Part): WeatherFact | null {
 }
 
 /** Dry weather never clears it: dew and irrigation wet leaves too. */
-function humidSpell(days: PastDay[]): WeatherFact | null {
+function humidSpell(allDays: PastDay[]): WeatherFact | null {
+  // Blight stalls on hot days, however wet.
+  const days = allDays.filter(({ tMax }) => (tMax ?? 0) < HOT_DAY);
   const wet = [
     ...readingsOf(days, 'humidityAvg', BLIGHT_DELAY).filter(({ value }) => value >= 85),
     ...readingsOf(days, 'precipMm', BLIGHT_DELAY).filter(({ value }) => value >= 3),

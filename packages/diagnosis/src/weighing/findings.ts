@@ -9,7 +9,7 @@ import type { Caution, RankedCause } from './verdict.ts';
 
 const SHOWN = 3;
 const WORTH_LISTING = 0.002;
-const WORTH_NAMING = 0.12;
+const WORTH_NAMING = 0.15;
 const SURELY_HEALTHY = 70;
 /** No photo or description earns more than this without a laboratory. */
 const HIGHEST_CONFIDENCE = 97;
