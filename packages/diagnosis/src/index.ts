@@ -1,8 +1,6 @@
 export { UnknownAnswerError } from './conversation/takeAnswer.ts';
-export { dataPath } from './dataFolder.ts';
 export type { ChatTurn, Diagnoser, Turn } from './diagnoser.ts';
 export { CAUSE_IDS, type CauseId } from './ids.ts';
-export { readData } from './knowledge/readData.ts';
 export { loadDiagnoser, type DiagnoserOptions } from './loadDiagnoser.ts';
 export type { DownloadProgress } from './models/fetchModelFile.ts';
 export { resolveModelDir } from './models/modelDir.ts';
