@@ -1,4 +1,4 @@
-import type { Scope } from '@potato/core';
+import type { RejectReason, Scope } from '@potato/core';
 import { mapValues, pickBy, round, sum } from 'es-toolkit';
 import { decodePhoto } from '../photos/decodePhoto.ts';
 import type { Picture } from '../photos/picture.ts';
@@ -12,8 +12,10 @@ import { combineTiles, fromAfar, showsCrop } from './wideView.ts';
 const TILES_ACROSS = { plant: 2, field: 3 };
 /** Under this share for the best cause, a close-up gets a second look. */
 const DOUBTFUL = 0.6;
-/** What it takes to overrule the grower's choice between a close-up and a field. */
+/** What it takes to treat a photo as a field when the grower said otherwise. */
 const PLAINLY = 0.97;
+/** From farther off, crops look more alike, and a refusal needs more certainty. */
+const NOT_POTATO = { leaf: 0.5, tuber: 0.5, plant: 0.78, field: 0.92 };
 const NEGLIGIBLE = 0.0002;
 
 function realScope({ framing }: Glance, chosen: Scope): Scope {
@@ -23,12 +25,10 @@ function realScope({ framing }: Glance, chosen: Scope): Scope {
   return chosen;
 }
 
-const refusal = ({ framing }: Glance) =>
-  framing.subject_too_small > 0.5
-    ? 'subject_too_small'
-    : framing.not_potato > 0.5
-      ? 'not_potato'
-      : null;
+function refusal({ framing }: Glance, scope: Scope): RejectReason | null {
+  if (framing.subject_too_small > 0.5) return 'subject_too_small';
+  return framing.not_potato > NOT_POTATO[scope] ? 'not_potato' : null;
+}
 
 function toLook({ causes, signs }: Glance, scope: Scope, extent: number | null): Look {
   const shares = scope === 'field' ? fromAfar(causes) : causes;
@@ -51,11 +51,11 @@ export function createSeer(encode: Encoder, head: Head): Seer {
   const glanceAtAll = (views: Picture[]) => Promise.all(views.map(glanceAt));
 
   async function seeClose(picture: Picture, first: Glance, scope: Scope): Promise<Look> {
-    const nearRefusal = Math.abs(first.framing.not_potato - 0.5) < 0.35;
-    const doubtful = nearRefusal || (!refusal(first) && bestShare(first) < DOUBTFUL);
+    const nearRefusal = Math.abs(first.framing.not_potato - NOT_POTATO[scope]) < 0.35;
+    const doubtful = nearRefusal || (!refusal(first, scope) && bestShare(first) < DOUBTFUL);
     const more = doubtful ? await glanceAtAll(await secondViews(picture)) : [];
     const glance = averageGlances([first, ...more]);
-    const rejectReason = refusal(glance);
+    const rejectReason = refusal(glance, scope);
     return rejectReason ? { evaluable: false, rejectReason } : toLook(glance, scope, null);
   }
 
@@ -65,7 +65,7 @@ export function createSeer(encode: Encoder, head: Head): Seer {
     const tiles = await glanceAtAll(await tileViews(picture, across));
     // Sky, soil and buildings can fill much of a field view, so its tiles can vouch for it.
     const vouched = tiles.filter((tile) => showsCrop(tile, 0.1)).length > tiles.length / 2;
-    const rejectReason = vouched ? null : refusal(whole);
+    const rejectReason = vouched ? null : refusal(whole, scope);
     if (rejectReason) return { evaluable: false, rejectReason };
     const { glance, extent } = combineTiles(whole, tiles);
     return toLook(glance, scope, extent);

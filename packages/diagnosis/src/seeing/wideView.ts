@@ -17,8 +17,8 @@ const SEEN_FROM_AFAR: CauseId[] = [
   'senescence',
   'drought',
 ];
-const TILE_HIT = 0.65;
-const TILE_NOT_CROP = 0.7;
+const TILE_HIT = 0.75;
+const TILE_NOT_CROP = 0.9;
 const MOST_SURE_FROM_AFAR = 0.55;
 
 const damage = ({ causes }: Glance): number => sumBy(SEEN_FROM_AFAR, (id) => causes[id] ?? 0);

@@ -1,0 +1,1 @@
+"""Exports the image encoders and trains the photo head."""
