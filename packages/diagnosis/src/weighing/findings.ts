@@ -44,7 +44,13 @@ function candidates(knowledge: Knowledge, odds: Odds, hasBerries: boolean): Cand
 }
 
 function shortlist(ranked: Candidate[], places: number, watch: BlightWatch): Candidate[] {
-  const best = ranked.slice(0, places).filter(({ share }) => share >= WORTH_LISTING);
+  // A second suspect gives its place to a cause of the catalogue, unless it cannot wait.
+  const [, ...lesserSuspects] = ranked.filter(({ cause }) => labelOf(cause) === 'uncertain');
+  const best = ranked
+    .filter(
+      (one) => one.share >= WORTH_LISTING && (one.cause.actToday || !lesserSuspects.includes(one)),
+    )
+    .slice(0, places);
   const blight = ranked.find(({ cause }) => cause.id === 'late_blight');
   return watch.listed && blight && !best.includes(blight)
     ? [...best.slice(0, places - 1), blight]
