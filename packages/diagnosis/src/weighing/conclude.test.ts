@@ -144,6 +144,11 @@ describe('urgency', () => {
     ]);
   });
 
+  it('is MONITOR for healthy while late blight is possible', () => {
+    const faint = caseOf({ sight: sightOf({ healthy: 0.93, late_blight: 0.07 }) });
+    expect(first(faint)).toMatchObject({ label: 'healthy', urgency: 'MONITOR' });
+  });
+
   it('names a dangerous suspect under uncertain, with "act today" and a line on reporting', () => {
     const finding = first(
       caseOf({}, { wilting: 'yes', stem_ooze: 'yes', stem_ring: 'yes', yellowing: 'no' }),

@@ -67,7 +67,7 @@ function cautionFor(
   if (watch.openChecks.length > 0)
     return evidence.scope === 'tuber' ? 'flesh_check' : 'mould_check';
   if (label !== 'healthy') return fromAfar ? 'close_up' : null;
-  if (!fromAfar && confidence >= SURELY_HEALTHY) return null;
+  if (!fromAfar && !watch.listed && confidence >= SURELY_HEALTHY) return null;
   return evidence.scope === 'tuber' ? 'look_inside' : 'look_closer';
 }
 
