@@ -1,5 +1,4 @@
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['./testing/setup.ts'],
-  testTimeout: 30_000,
 };

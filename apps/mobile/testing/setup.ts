@@ -1,3 +1,5 @@
+jest.setTimeout(30_000);
+
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,16 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import {
-  Image,
-  Platform,
-  StyleSheet,
-  View,
-  type ImageURISource,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../../constants/colors.ts';
+import { photoCache } from '../../services/photos/photoCache';
 import { photoFiles } from '../../services/photos/photoFiles';
-import { storedPhotoSource } from '../../services/photos/storedPhoto';
 import { queryKeys } from '../hooks/queryKeys.ts';
 import { Icon } from './Icon.tsx';
 
@@ -22,10 +14,7 @@ interface FrameProps {
   fit?: 'cover' | 'contain';
 }
 
-/** Android sends a source's headers, and so the token, only when it comes in a list. */
-const withHeadersKept = (source: ImageURISource) => (Platform.OS === 'android' ? [source] : source);
-
-export function Photo({ source, style, label, fit }: FrameProps & { source?: ImageURISource }) {
+export function Photo({ uri, style, label, fit }: FrameProps & { uri?: string }) {
   return (
     <View
       {...(label
@@ -33,8 +22,8 @@ export function Photo({ source, style, label, fit }: FrameProps & { source?: Ima
         : { 'aria-hidden': true })}
       style={[styles.frame, style]}
     >
-      {source ? (
-        <Image source={withHeadersKept(source)} resizeMode={fit ?? 'cover'} style={styles.image} />
+      {uri ? (
+        <Image source={{ uri }} resizeMode={fit ?? 'cover'} style={styles.image} />
       ) : (
         <Icon name="image-outline" size={28} color="outline" />
       )}
@@ -42,7 +31,7 @@ export function Photo({ source, style, label, fit }: FrameProps & { source?: Ima
   );
 }
 
-const useSource = (name: string, queryFn: () => Promise<ImageURISource>) =>
+const useUri = (name: string, queryFn: () => Promise<string>) =>
   useQuery({
     queryKey: queryKeys.photo(name),
     queryFn,
@@ -57,13 +46,12 @@ export function StoredPhoto({
   ...frame
 }: FrameProps & { uri: string; small?: boolean }) {
   const path = small ? `${uri}?size=small` : uri;
-  return <Photo source={useSource(path, () => storedPhotoSource(path))} {...frame} />;
+  return <Photo uri={useUri(path, () => photoCache.uriOf(path))} {...frame} />;
 }
 
 /** A photo that still waits on the phone. */
 export function WaitingPhoto({ id, ...frame }: FrameProps & { id: string }) {
-  const source = useSource(id, async () => ({ uri: await photoFiles.previewUri(id) }));
-  return <Photo source={source} {...frame} />;
+  return <Photo uri={useUri(id, () => photoFiles.previewUri(id))} {...frame} />;
 }
 
 const styles = StyleSheet.create({

@@ -45,7 +45,7 @@ export function DateStep({ uri, busy, onSubmit, onBack }: Props) {
         {t('diagnose.dateTitle')}
       </Text>
       <Snapshot>
-        <Photo source={{ uri }} label={t('diagnose.yourPhoto')} style={styles.smallPhoto} />
+        <Photo uri={uri} label={t('diagnose.yourPhoto')} style={styles.smallPhoto} />
       </Snapshot>
       <Row role="radiogroup" aria-label={t('diagnose.dateTitle')}>
         {(['today', 'yesterday'] as const).map((name) => (

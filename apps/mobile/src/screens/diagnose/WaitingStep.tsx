@@ -33,7 +33,7 @@ export function WaitingStep({ uri, photoId, onLeave }: Props) {
       </Text>
       <View style={styles.stage}>
         <Snapshot>
-          <Photo source={{ uri }} label={t('diagnose.yourPhoto')} style={styles.largePhoto} />
+          <Photo uri={uri} label={t('diagnose.yourPhoto')} style={styles.largePhoto} />
         </Snapshot>
       </View>
       <ProgressBar share={share} label={t('diagnose.sending')} />
