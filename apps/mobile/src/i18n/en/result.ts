@@ -26,7 +26,8 @@ export const result = {
   why: 'Why this answer',
   symptoms: 'Symptoms',
   seen: 'Seen in your photo',
-  extent: 'About {{extent}}% of the view looks damaged.',
+  extent: 'Damage shows in about {{extent}}% of the view.',
+  extentWhole: 'Damage shows throughout the view.',
   inFavour: 'Speaks for it',
   against: 'Speaks against it',
   chart: {

@@ -26,7 +26,8 @@ export const result = {
   why: 'Por qué esta respuesta',
   symptoms: 'Síntomas',
   seen: 'Visto en su foto',
-  extent: 'Cerca del {{extent}}% de la imagen se ve dañado.',
+  extent: 'Se ve daño en cerca del {{extent}}% de la imagen.',
+  extentWhole: 'Se ve daño en toda la imagen.',
   inFavour: 'A favor',
   against: 'En contra',
   chart: {

@@ -26,7 +26,8 @@ export const result = {
   why: 'Por que esta resposta',
   symptoms: 'Sintomas',
   seen: 'Visto na sua foto',
-  extent: 'Cerca de {{extent}}% da imagem parece afetada.',
+  extent: 'Há danos em cerca de {{extent}}% da imagem.',
+  extentWhole: 'Há danos em toda a imagem.',
   inFavour: 'A favor',
   against: 'Contra',
   chart: {

@@ -9,7 +9,8 @@ import { WeatherChart } from './WeatherChart.tsx';
 export function Reasons({ analysis, finding }: { analysis: Analysis; finding: Finding }) {
   const { t } = useTranslation();
   const { seen, inFavour, against, chart } = analysis.reasons;
-  const extent = analysis.extent ? t('result.extent', { extent: analysis.extent }) : null;
+  const extentText = analysis.extent === 100 ? 'result.extentWhole' : 'result.extent';
+  const extent = analysis.extent ? t(extentText, { extent: analysis.extent }) : null;
   return (
     <Card style={styles.section}>
       <Text variant="heading">{t('result.why')}</Text>
