@@ -52,6 +52,28 @@ describe('a photo, however it was saved', () => {
     expect(stored.exif).toBeUndefined();
   });
 
+  it('is stored unchanged only when it holds nothing but the picture', async () => {
+    expect(await cleanPhoto(jpeg)).toEqual(jpeg);
+    const place = 'Plot 7, Agra';
+    const telling = [
+      await sharp(png)
+        .withExif({ IFD0: { ImageDescription: place } })
+        .jpeg()
+        .toBuffer(),
+      await sharp(png)
+        .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/">${place}</x:xmpmeta>`)
+        .jpeg()
+        .toBuffer(),
+      Buffer.concat([jpeg, Buffer.from(place), jpeg]),
+    ];
+    for (const bytes of telling) {
+      expect([bytes.includes(place), (await cleanPhoto(bytes)).includes(place)]).toEqual([
+        true,
+        false,
+      ]);
+    }
+  });
+
   it('turns transparency white, and grey into three channels', async () => {
     const clear = await sharp(png).ensureAlpha(0).png().toBuffer();
     expect(new Set(await quartersOf(await cleanPhoto(clear)))).toEqual(new Set([255]));

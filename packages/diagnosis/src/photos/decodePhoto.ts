@@ -6,7 +6,7 @@ import { toPicture, type Picture } from './picture.ts';
 
 const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'tiff', 'gif']);
 
-async function readHeader(bytes: Buffer): Promise<Metadata> {
+export async function readHeader(bytes: Buffer): Promise<Metadata> {
   if (bytes.length === 0) throw new PhotoError('empty_file');
   const header = await sharp(bytes, { limitInputPixels: false, failOn: 'error' })
     .metadata()
