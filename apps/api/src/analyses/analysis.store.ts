@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Backend } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { afterCursor, newestFirst, type PageQuery } from '../db/paging.ts';
-import { analyses, ratings, revisions, type AnalysisRow } from '../db/tables/analyses.table.ts';
+import { analyses, ratings, revisions } from '../db/tables/analyses.table.ts';
 import { conversations } from '../db/tables/conversations.table.ts';
 import { fields } from '../db/tables/fields.table.ts';
 import { found, Refusal } from '../errors.ts';
@@ -11,11 +11,11 @@ import { discardPhotosLater } from '../photos/discardPhotos.job.ts';
 /** Spelled out, not bound, so that the partial index on it is used. */
 export const unsettled = sql`${analyses.status} in ('pending', 'processing')`;
 
-export const isSettled = ({ status }: Pick<AnalysisRow, 'status'>): boolean =>
-  status !== 'pending' && status !== 'processing';
-
 const ownedBy = (userId: string, id: string) =>
   and(eq(analyses.userId, userId), eq(analyses.id, id));
+
+export const isWaiting = async (db: Database, userId: string, id: string): Promise<boolean> =>
+  (await db.$count(analyses, and(ownedBy(userId, id), unsettled))) > 0;
 
 /** An analysis with everything that is shown beside it. */
 const selectCases = (db: Database) =>

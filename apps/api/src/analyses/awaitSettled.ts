@@ -1,6 +1,6 @@
 import type { Context } from '../context.ts';
 import { untilEvent } from '../untilEvent.ts';
-import { getCase, isSettled, type StoredCase } from './analysis.store.ts';
+import { getCase, isWaiting, type StoredCase } from './analysis.store.ts';
 
 /** This process announces what it finishes, so only another's work has to be looked for. */
 const SHARED_DATABASE_POLL_MS = 300;
@@ -18,11 +18,11 @@ export async function awaitSettled(
     const leftMs = deadline - Date.now();
     const news = untilEvent(settled, id, Math.max(0, Math.min(leftMs, pollMs)), stopping);
     try {
-      const stored = await getCase(db, userId, id);
-      if (isSettled(stored.analysis) || leftMs <= 0 || stopping.aborted) return stored;
+      if (leftMs <= 0 || stopping.aborted || !(await isWaiting(db, userId, id))) break;
       await news.done;
     } finally {
       news.cancel();
     }
   }
+  return getCase(db, userId, id);
 }
