@@ -48,7 +48,9 @@ async function reportCases(title: string, path: string): Promise<void> {
   console.log(`  true late blight among the three findings: ${listed}`);
 }
 
-if (!tuning) {
+if (tuning) {
+  await reportCases('Forum-like cases', ownCases('threads-'));
+} else {
   await reportCases('Reported cases', sharedPath('cases/reported.jsonl'));
   await reportCases('Written cases', sharedPath('cases/written.jsonl'));
 }
