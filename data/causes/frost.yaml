@@ -10,8 +10,6 @@ facts:
       blackened,
       scorched,
       young_leaves,
-      covered_spared,
-      new_growth_clean,
       other_plants_hurt,
       neighbours_too,
       cold_spell,
@@ -19,8 +17,8 @@ facts:
       grey_flesh,
       shallow_tubers,
     ]
-  sometimes:
-    [hollows, whole_field, most_of_crop, edge_scorch, dark_blotches, leaf_spots, cupped, yellowing]
+  sometimes: [hollows, whole_field, most_of_crop, edge_scorch, covered_spared, new_growth_clean]
+  seldom: [leaf_spots, yellowing, cupped, dark_blotches]
   rarely:
     [
       spreading,

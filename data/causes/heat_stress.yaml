@@ -4,7 +4,7 @@ parts: [foliage, tuber]
 stages: [vegetative, tuber_initiation, bulking, maturation, harvested]
 facts:
   always: [hot_weather]
-  usually: [warm_nights, wilting, recovers_overnight, rolled, whole_field]
+  usually: [warm_nights, wilting, recovers_overnight, rolled, whole_field, knobs]
   sometimes:
     [
       dry_soil,
@@ -20,12 +20,12 @@ facts:
       other_plants_hurt,
       most_of_crop,
       new_growth_clean,
-      knobs,
       sprouting_in_ground,
       rust_flecks,
       few_tubers,
       cracks,
     ]
+  seldom: [spreading, humid_weather, patches]
   rarely:
     [
       frost_night,

@@ -3,12 +3,11 @@ prevalence: occasional
 parts: [foliage, tuber]
 stages: [sprouting, vegetative, tuber_initiation, bulking]
 facts:
-  usually: [young_leaves, cupped, stunted, since_emergence, follows_ground, manure, cracks]
+  usually: [young_leaves, cupped, stunted, since_emergence, follows_ground, manure, cracks, knobs]
   sometimes:
     [
       herbicide_last_season,
       residual_product,
-      auxin_product,
       seed_exposed,
       twisted,
       strap_leaves,
@@ -23,9 +22,9 @@ facts:
       patches,
       whole_field,
       most_of_crop,
-      after_grass,
-      knobs,
+      few_tubers,
     ]
+  seldom: [spreading, old_leaves, after_grass, auxin_product]
   rarely:
     [
       sudden,

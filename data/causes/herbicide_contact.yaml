@@ -3,26 +3,36 @@ prevalence: occasional
 parts: [foliage]
 stages: [sprouting, vegetative, tuber_initiation, bulking, maturation]
 facts:
-  always: [sudden, new_growth_clean]
+  always: [sudden]
   usually:
     [
       contact_product,
-      young_leaves,
       scorched,
       droplet_speckles,
       leaf_spots,
-      covered_spared,
       sprayed_nearby,
       other_plants_hurt,
+      new_growth_clean,
+      own_spray,
     ]
-  sometimes: [old_leaves, own_spray, foliar_mix, edge_scorch, field_edge, strips, strong_wind]
+  sometimes:
+    [
+      old_leaves,
+      foliar_mix,
+      edge_scorch,
+      field_edge,
+      strips,
+      strong_wind,
+      young_leaves,
+      covered_spared,
+    ]
+  seldom: [patches, blackened]
   rarely:
     [
       spreading,
       white_mould,
       target_rings,
       twisted,
-
       scattered,
       since_emergence,
       follows_ground,

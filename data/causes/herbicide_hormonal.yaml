@@ -4,11 +4,11 @@ parts: [foliage, tuber]
 stages: [vegetative, tuber_initiation, bulking, maturation]
 facts:
   always: [young_leaves]
-  usually: [auxin_product, cupped, twisted, sprayed_nearby, other_plants_hurt, sudden, cracks]
+  usually:
+    [auxin_product, cupped, twisted, sprayed_nearby, other_plants_hurt, sudden, cracks, knobs]
   sometimes:
     [
       strap_leaves,
-
       glyphosate_product,
       yellow_leaflet_base,
       yellowing,
@@ -19,15 +19,15 @@ facts:
       strong_wind,
       stunted,
       most_of_crop,
-      knobs,
+      few_tubers,
     ]
+  seldom: [spreading, new_growth_clean, patches]
   rarely:
     [
       since_emergence,
       follows_ground,
       follows_seed_lot,
       scattered,
-      old_leaves,
       insects,
       leaf_spots,
       blackened,
@@ -37,6 +37,7 @@ facts:
       recurs,
       soft_wet,
       looks_healthy,
+      old_leaves,
     ]
 lookAlikes: [herbicide_carryover, pvy, plrv, aphids, heat_stress, calcium, iron]
 name:

@@ -4,17 +4,14 @@ parts: [foliage, tuber]
 stages: [vegetative, tuber_initiation, bulking, maturation, harvested]
 facts:
   always: [dark_blotches, spreading, leaf_spots, humid_weather, rusty_flesh]
-  usually: [white_mould, patches]
+  usually: [white_mould, patches, stem_lesions]
   sometimes:
     [
       blackened,
-      stem_lesions,
       scorched,
-      edge_scorch,
       blight_nearby,
       neighbours_too,
       hollows,
-      whole_field,
       most_of_crop,
       sudden,
       young_leaves,
@@ -25,6 +22,7 @@ facts:
       foul_smell,
       shallow_tubers,
     ]
+  seldom: [edge_scorch, whole_field, wilting]
   rarely:
     [
       new_growth_clean,
@@ -36,6 +34,7 @@ facts:
       recovers_overnight,
       insects,
       looks_healthy,
+      dry_soil,
     ]
 lookAlikes: [frost, early_blight, gray_mold, herbicide_contact, blackleg, dry_rot, pink_rot]
 name:

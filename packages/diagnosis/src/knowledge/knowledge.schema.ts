@@ -76,7 +76,13 @@ export const causeSchema = z.strictObject({
   /** The stages at which it is usually noticed. */
   stages: z.array(z.enum(STAGES)).min(1),
   /** How often each fact holds when this is the cause. Others hold at their background rate. */
-  facts: z.strictObject({ always: factIds, usually: factIds, sometimes: factIds, rarely: factIds }),
+  facts: z.strictObject({
+    always: factIds,
+    usually: factIds,
+    sometimes: factIds,
+    seldom: factIds,
+    rarely: factIds,
+  }),
   lookAlikes: z.array(z.enum(CAUSE_IDS)),
   /** A suspect for which the usual MONITOR is unsafe. */
   actToday: z.boolean().default(false),

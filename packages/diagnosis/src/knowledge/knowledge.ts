@@ -43,6 +43,7 @@ const FREQUENCIES = [
   ['always', 0.9],
   ['usually', 0.7],
   ['sometimes', 0.35],
+  ['seldom', 0.12],
 ] as const;
 const RARELY = 0.02;
 

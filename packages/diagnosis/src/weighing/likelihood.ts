@@ -2,7 +2,7 @@ import type { Part } from '../knowledge/knowledge.schema.ts';
 import type { Cause, Fact } from '../knowledge/knowledge.ts';
 
 /** Growers mis-see and mis-tap, so no single answer settles a case. */
-const ERRORS = { missed: 0.15, agreedTo: 0.06, volunteered: 0.012 };
+const ERRORS = { missed: 0.25, agreedTo: 0.06, volunteered: 0.012 };
 
 const toldRate = (rate: number, volunteered: boolean): number =>
   rate * (1 - ERRORS.missed) + (1 - rate) * (volunteered ? ERRORS.volunteered : ERRORS.agreedTo);
