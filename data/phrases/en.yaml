@@ -85,11 +85,13 @@ chat:
   openSettled: 'So far it looks like {{first}}.'
   openDoubt: 'My best guess is {{first}}, but it could also be {{second}}.'
   openUnknown: "I can't tell what this is yet. Describe it in your own words, or start here."
+  openOffer: "I can't tell what this is yet. Describe it in your own words, or tap what fits."
   invite: 'Tell me anything else you have noticed, or ask me about it.'
   noted_0: 'Got it: {{facts}}.'
   noted_1: 'Thanks, I have noted: {{facts}}.'
   noted_2: 'Understood: {{facts}}.'
   unsure: "That's fine, we can go on without it."
+  noneOfThem: 'None of those, then.'
   withdrawn: 'I have taken that back out.'
   guess: 'I will keep {{name}} in mind, and go by what you see.'
   chip: "Let's check that."

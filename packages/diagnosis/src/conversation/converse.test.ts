@@ -126,6 +126,21 @@ describe('a conversation', () => {
     );
   });
 
+  it('opens an empty case with options, and words their question once', async () => {
+    const opening = await talk(caseOf({}), []);
+    const { text } = opening.question!;
+    expect(opening.reply).not.toContain(text);
+    expect((await talk(caseOf({}), ['xqzt vbnk'])).reply).toContain(text);
+    expect((await talk(caseOf({}), ['xqzt vbnk', 'xqzt vbnk'])).reply).not.toContain(text);
+  });
+
+  it('sums up "none of these", and keeps each as a fact', async () => {
+    const answer = { questionId: 'recent_weather', value: 'none' };
+    const { reply, facts } = await talk(caseOf({}), [{ answer }]);
+    expect(reply).toMatch(/^None of those/);
+    expect(facts.map(({ id, value }) => [id, value])).toContainEqual(['frost_night', 'no']);
+  });
+
   it('counts the same words once', async () => {
     const words = 'the leaves are cupped and the stems twisted';
     expect((await talk(caseOf({}), [words, words])).revised).toBe(false);
@@ -184,7 +199,7 @@ describe('a conversation', () => {
     expect(verdict.findings.map(({ label }) => label)).toContain('late_blight');
   });
 
-  it('never asks a question twice, and comes to an end', async () => {
+  it('never asks a question twice, not even as an option, and comes to an end', async () => {
     const voice = { locale: 'en', units: 'C' } as const;
     const property = fc.asyncProperty(
       anyCase,
@@ -193,7 +208,8 @@ describe('a conversation', () => {
         const asked: string[] = [];
         let { evidence } = diagnoser.openChat(start, voice);
         for (let question; (question = diagnoser.presentChat(evidence, voice).question);) {
-          expect(asked).not.toContain(question.id);
+          const about = [question.id, ...question.options.map(({ value }) => value)];
+          expect(asked.filter((id) => about.includes(id))).toEqual([]);
           expect(asked.push(question.id)).toBeLessThan(10);
           const { value } = question.options[picks.next().value % question.options.length]!;
           ({ evidence } = await diagnoser.chat(

@@ -1,7 +1,6 @@
 import { LOW_CONFIDENCE, type MessageInput } from '@potato/core';
 import { compact } from 'es-toolkit';
 import type { Reader } from '../reading/reading.ts';
-
 import { conclude } from '../weighing/conclude.ts';
 import { SURE_PHOTO } from '../weighing/contextOdds.ts';
 import type { Evidence } from '../weighing/evidence.ts';
@@ -21,6 +20,11 @@ export interface Spoken {
   reply: string;
 }
 
+interface Step {
+  evidence: Evidence;
+  next: string | null;
+}
+
 const paragraphs = (parts: (string | false | null)[]): string => compact(parts).join('\n\n');
 
 function tellDoubt(speaker: Speaker, evidence: Evidence, verdict: Verdict): string {
@@ -38,6 +42,14 @@ function tellDoubt(speaker: Speaker, evidence: Evidence, verdict: Verdict): stri
 export function openConversation(speaker: Speaker, before: Evidence): Spoken {
   const evidence = askNext(speaker.knowledge, before);
   const verdict = conclude(speaker.knowledge, evidence);
+  if (
+    leaderOf(verdict).cause === 'uncertain' &&
+    speaker.knowledge.choices.has(evidence.pending ?? '')
+  ) {
+    // The options are only on offer, so the question can still be put if a description leaves it open.
+    const offered = { ...evidence, asked: before.asked };
+    return { evidence: offered, verdict, reply: speaker.say('chat.openOffer') };
+  }
   const next = evidence.pending
     ? presentQuestion(speaker, evidence.pending).text
     : speaker.say('chat.invite');
@@ -61,12 +73,7 @@ function skippedCheck({ evidence }: Heard, verdict: Verdict): string | null {
     : null;
 }
 
-function goOn(
-  speaker: Speaker,
-  heard: Heard,
-  verdict: Verdict,
-  adviceIsNew: boolean,
-): { evidence: Evidence; next: string | null } {
+function goOn(speaker: Speaker, heard: Heard, verdict: Verdict, adviceIsNew: boolean): Step {
   const skipped = skippedCheck(heard, verdict);
   if (skipped && !heard.chipped) {
     const evidence = { ...heard.evidence, asked: [...heard.evidence.asked, skipped] };
@@ -80,6 +87,14 @@ function goOn(
     evidence,
     next: adviceIsNew && !heard.intents.includes('action') ? closing(speaker, verdict) : null,
   };
+}
+
+/** Words the question whose options the opening only offered. */
+function putOffered(speaker: Speaker, evidence: Evidence): Step {
+  const { pending, asked } = evidence;
+  if (!pending || asked.includes(pending)) return { evidence, next: null };
+  const next = presentQuestion(speaker, pending).text;
+  return { evidence: { ...evidence, asked: [...asked, pending] }, next };
 }
 
 function notUnderstood(speaker: Speaker, { evidence: { pending }, intents }: Heard): string {
@@ -111,11 +126,9 @@ export async function converse(
   const understood = tellUnderstood(speaker, heard, before);
   const answers = answerIntents(speaker, heard, verdict);
   if (!understood && !heard.described) {
-    return {
-      evidence: heard.evidence,
-      verdict,
-      reply: paragraphs(answers) || notUnderstood(speaker, heard),
-    };
+    const { evidence, next } = putOffered(speaker, heard.evidence);
+    const reply = paragraphs([paragraphs(answers) || notUnderstood(speaker, heard), next]);
+    return { evidence, verdict, reply };
   }
   const [was, now] = [leaderOf(earlier), leaderOf(verdict)];
   const moved =
@@ -124,7 +137,7 @@ export async function converse(
     heard.described ||
     heard.hinted.length > 0 ||
     Object.values(heard.stated).some(({ value }) => value !== 'unknown');
-  const change = (learned || moved) && tellChange(speaker, earlier, verdict);
+  const change = (learned || moved) && tellChange(speaker, earlier, verdict, heard.described);
   const { evidence, next } = goOn(speaker, heard, verdict, moved || before.pending !== null);
   return {
     evidence,

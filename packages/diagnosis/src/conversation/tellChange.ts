@@ -1,6 +1,6 @@
 import { LOW_CONFIDENCE } from '@potato/core';
 import { compact } from 'es-toolkit';
-import type { Verdict } from '../weighing/verdict.ts';
+import type { RankedCause, Verdict } from '../weighing/verdict.ts';
 import { presentReason } from '../wording/presentReason.ts';
 import type { Speaker } from '../wording/speaker.ts';
 import type { Heard } from './listen.ts';
@@ -9,6 +9,8 @@ import { leaderOf, leadingFinding, mention, mentionWithConfidence } from './stan
 const NOTICEABLE = 4;
 const DECIDING_REASONS = 2;
 const WAYS_TO_ACKNOWLEDGE = 3;
+
+const isGuess = ({ confidence }: RankedCause): boolean => confidence < LOW_CONFIDENCE;
 
 /** What was understood from this message. */
 export function tellUnderstood(
@@ -24,6 +26,8 @@ export function tellUnderstood(
   const facts = stated
     .filter(([id, { value }]) => value !== 'unknown' && !implied.includes(id))
     .map(([id, statement]) => speaker.statement(id, statement));
+  if (Object.values(heard.stated).some(({ chosen }) => chosen === 'none'))
+    return speaker.say('chat.noneOfThem');
   if (facts.length > 0) {
     return speaker.say(`chat.noted_${before.asked.length % WAYS_TO_ACKNOWLEDGE}`, {
       facts: speaker.list(facts),
@@ -42,7 +46,12 @@ export function tellUnderstood(
   return null;
 }
 
-function tellCause(speaker: Speaker, before: Verdict, after: Verdict): string {
+function tellCause(
+  speaker: Speaker,
+  before: Verdict,
+  after: Verdict,
+  described: boolean,
+): string | null {
   const was = leaderOf(before);
   const now = leaderOf(after);
   if (now.cause === 'uncertain') return speaker.say('chat.stillUnknown');
@@ -50,14 +59,16 @@ function tellCause(speaker: Speaker, before: Verdict, after: Verdict): string {
   if (now.cause === was.cause) {
     const shift = now.confidence - was.confidence;
     const key = Math.abs(shift) < NOTICEABLE ? 'same' : shift > 0 ? 'stronger' : 'weaker';
+    // After a plain answer, saying the same figure again only delays the next question.
+    if (key === 'same' && !described) return null;
     return speaker.say(`chat.${key}`, {
       first,
       name: mention(speaker, now.cause),
       confidence: now.confidence,
     });
   }
-  if (was.cause === 'uncertain')
-    return speaker.say(now.confidence < LOW_CONFIDENCE ? 'chat.guessed' : 'chat.found', { first });
+  if (isGuess(was) && isGuess(now)) return speaker.say('chat.guessed', { first });
+  if (was.cause === 'uncertain') return speaker.say('chat.found', { first });
   const reasons = after.inFavour
     .slice(0, DECIDING_REASONS)
     .map((reason) => presentReason(speaker, reason, after.takenOn));
@@ -68,13 +79,19 @@ function tellCause(speaker: Speaker, before: Verdict, after: Verdict): string {
 }
 
 /** What changed and why. */
-export function tellChange(speaker: Speaker, before: Verdict, after: Verdict): string {
+export function tellChange(
+  speaker: Speaker,
+  before: Verdict,
+  after: Verdict,
+  described: boolean,
+): string {
   const was = leaderOf(before);
   const now = leaderOf(after);
   const actToday = now.cause !== was.cause && leadingFinding(speaker, after).actToday;
   const urgency = actToday
     ? speaker.say('chat.actToday')
-    : now.urgency !== was.urgency &&
+    : !isGuess(now) &&
+      (now.urgency !== was.urgency || isGuess(was)) &&
       speaker.say('chat.urgency', { urgency: speaker.say(`urgency.${now.urgency}`) });
-  return compact([tellCause(speaker, before, after), urgency]).join(' ');
+  return compact([tellCause(speaker, before, after, described), urgency]).join(' ');
 }

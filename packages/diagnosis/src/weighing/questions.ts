@@ -36,35 +36,30 @@ export function closedFacts(knowledge: Knowledge, evidence: Evidence): Set<FactI
   return closed;
 }
 
-function isOpenChoice(
-  knowledge: Knowledge,
-  choice: Choice,
-  evidence: Evidence,
-  closed: Set<FactId>,
-): boolean {
+/** A choice would repeat itself if one option was settled or asked, or half were offered before. */
+function openChoices(knowledge: Knowledge, evidence: Evidence, closed: Set<FactId>): Choice[] {
+  const choices = [...knowledge.choices.values()];
   const holding = [...settledFacts(evidence)].flatMap(([fact, holds]) =>
     holds ? [fact, ...knowledge.fact(fact).implies] : [],
   );
-  return (
-    (choice.part ?? partOf(evidence)) === partOf(evidence) &&
-    evidence.statements[choice.id] === undefined &&
-    !choice.facts.some((fact) => holding.includes(fact)) &&
-    choice.facts.filter((fact) => !closed.has(fact)).length > choice.facts.length / 2 &&
-    (choice.after.length === 0 || choice.after.some((fact) => holding.includes(fact)))
+  const offered = choices.flatMap(({ id, facts }) => (evidence.statements[id] ? facts : []));
+  return choices.filter(
+    ({ id, part, facts, after }) =>
+      (part ?? partOf(evidence)) === partOf(evidence) &&
+      !facts.some((fact) => closed.has(fact) || evidence.asked.includes(fact)) &&
+      facts.filter((fact) => offered.includes(fact)).length < facts.length / 2 &&
+      (after.length === 0 || after.some((fact) => holding.includes(fact))),
   );
 }
 
 export function openQuestions(knowledge: Knowledge, evidence: Evidence): string[] {
   const closed = closedFacts(knowledge, evidence);
-  const choices = [...knowledge.choices.values()];
   // Field patterns and products are only ever asked as their choice.
-  const onlyChosen = choices.flatMap(({ id, facts }) =>
+  const onlyChosen = [...knowledge.choices.values()].flatMap(({ id, facts }) =>
     ['pattern', 'product'].includes(id) ? facts : [],
   );
   return [
-    ...choices
-      .filter((choice) => isOpenChoice(knowledge, choice, evidence, closed))
-      .map(({ id }) => id),
+    ...openChoices(knowledge, evidence, closed).map(({ id }) => id),
     ...[...knowledge.facts.keys()].filter(
       (fact) => !closed.has(fact) && !onlyChosen.includes(fact),
     ),
