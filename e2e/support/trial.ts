@@ -1,8 +1,8 @@
-import type { Locale } from '@potato/core';
+import type { Locale, Session } from '@potato/core';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import type { Browser } from 'playwright-core';
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished } from 'vitest';
 import { openSession } from '../../apps/api/src/auth/session.store.ts';
 import { WEB_APP_FOLDER } from '../../apps/api/src/paths.ts';
 import { findOrCreateUser, presentUser } from '../../apps/api/src/users/user.store.ts';
@@ -19,12 +19,22 @@ let diagnoser: ReturnType<typeof loadRealDiagnoser> | undefined;
 export function useTrial() {
   let browser: Browser;
 
+  /** It closes with the test, which fails if the page threw. */
+  async function openForTest(locale: Locale, session?: Session) {
+    const phone = await openPhone(browser, trial.server.url, locale, session);
+    onTestFinished(async () => {
+      await phone.context.close();
+      expect(phone.crashes).toEqual([]);
+    });
+    return phone;
+  }
+
   const trial = {
     server: {} as TestServer,
     weather: {} as WeatherStub,
 
     /** The app at Sign in. */
-    openSignedOut: (locale: Locale = 'en') => openPhone(browser, trial.server.url, locale),
+    openSignedOut: (locale: Locale = 'en') => openForTest(locale),
 
     /** The app of a new grower who signed in earlier, and `api` to act as them behind its back. */
     async openGrower(locale: Locale = 'en') {
@@ -32,7 +42,7 @@ export function useTrial() {
       const email = `${randomUUID()}@example.org`;
       const row = await findOrCreateUser(db, email, locale);
       const session = { token: await openSession(db, row.id), user: presentUser(row) };
-      const phone = await openPhone(browser, url, locale, session);
+      const phone = await openForTest(locale, session);
       return { ...phone, api: { ...clientOf(url, session.token), ...session, id: row.id, email } };
     },
   };
