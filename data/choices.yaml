@@ -134,12 +134,3 @@ close_look:
   part: foliage
   after: [blackened, leaf_spots, scorched, cupped, yellowing, wilting, stunted]
   deniable: true
-other_clues:
-  question:
-    en: 'Are other kinds of plant hurt too? Or did covered plants escape, does it recover by morning, or does it stop at the edge of one bed or plot?'
-    es: '¿Hay otras plantas dañadas también? ¿O se salvaron las tapadas, se recupera por la mañana, o se corta en el borde de un cantero o lote?'
-    pt: 'Outros tipos de planta também sofreram? Ou as cobertas escaparam, ela se recupera de manhã, ou o dano para na divisa de um canteiro ou talhão?'
-    hi: 'क्या दूसरी तरह के पौधों को भी नुकसान हुआ है? या ढके पौधे बच गए, सुबह तक पौधे सँभल जाते हैं, या नुकसान एक क्यारी या खेत की हद पर रुक जाता है?'
-  facts: [other_plants_hurt, covered_spared, recovers_overnight, follows_ground]
-  part: foliage
-  deniable: true

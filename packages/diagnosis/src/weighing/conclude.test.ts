@@ -5,7 +5,7 @@ import { presentVerdict } from '../wording/presentVerdict.ts';
 import { Speaker } from '../wording/speaker.ts';
 import { conclude } from './conclude.ts';
 import type { Evidence } from './evidence.ts';
-import { openQuestions } from './questions.ts';
+import { factsOf, openQuestions } from './questions.ts';
 import { weigh } from './weigh.ts';
 
 const english = new Speaker(knowledge, { locale: 'en', units: 'C' });
@@ -187,4 +187,12 @@ it('writes a damage record with the wind and what to sample', () => {
   );
   expect(text).toContain('5 January: low 7\u00a0°C, high 15\u00a0°C, wind 12 km/h from NW');
   expect(text).toContain(english.text(knowledge.cause('herbicide_hormonal').sampling!));
+});
+
+it('puts two questions on Result that do not overlap', () => {
+  const sight = sightOf({ heat_stress: 0.5, frost: 0.5 });
+  const { questions } = conclude(knowledge, caseOf({ sight }));
+  const facts = questions.flatMap((question) => factsOf(knowledge, question));
+  expect(questions).toHaveLength(2);
+  expect(facts).toEqual([...new Set(facts)]);
 });

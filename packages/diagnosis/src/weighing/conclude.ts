@@ -1,9 +1,10 @@
+import { intersection } from 'es-toolkit';
 import type { Knowledge } from '../knowledge/knowledge.ts';
 import { watchBlight } from './blightRule.ts';
 import { seenSigns, type Evidence } from './evidence.ts';
 import { rankFindings } from './findings.ts';
 import type { Odds } from './odds.ts';
-import { bestQuestions } from './questions.ts';
+import { bestQuestions, factsOf } from './questions.ts';
 import { explain } from './reasons.ts';
 import type { RankedCause, Verdict } from './verdict.ts';
 import { weigh } from './weigh.ts';
@@ -31,9 +32,15 @@ function resultQuestions(
       confidence >= SERIOUS_RIVAL,
   );
   const room = Math.min(RESULT_QUESTIONS, RESULT_ANSWERS - Object.keys(evidence.statements).length);
-  return environmentMatters && room > 0
-    ? bestQuestions(knowledge, evidence, odds).slice(0, room)
-    : [];
+  if (!environmentMatters || room <= 0) return [];
+  const [first, ...others] = bestQuestions(knowledge, evidence, odds);
+  if (!first) return [];
+  // They show side by side, so they must not ask the same thing.
+  const covered = factsOf(knowledge, first);
+  const apart = others.filter(
+    (other) => intersection(factsOf(knowledge, other), covered).length === 0,
+  );
+  return [first, ...apart].slice(0, room);
 }
 
 export function conclude(knowledge: Knowledge, evidence: Evidence): Verdict {

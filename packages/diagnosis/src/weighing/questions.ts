@@ -66,6 +66,9 @@ export function openQuestions(knowledge: Knowledge, evidence: Evidence): string[
   ];
 }
 
+export const factsOf = (knowledge: Knowledge, question: string): FactId[] =>
+  knowledge.choices.get(question)?.facts ?? [question];
+
 /** How likely each answer to a question is, if this is the cause. */
 function answerChances(
   knowledge: Knowledge,
@@ -73,7 +76,7 @@ function answerChances(
   cause: Cause,
   evidence: Evidence,
 ): number[] {
-  const yes = (knowledge.choices.get(question)?.facts ?? [question]).map((fact) =>
+  const yes = factsOf(knowledge, question).map((fact) =>
     chanceOfYes(cause, knowledge.fact(fact), partOf(evidence), knowledge.choices.has(question)),
   );
   const none = yes.reduce((chance, one) => chance * (1 - one), 1);
