@@ -23,7 +23,7 @@ export function Chip({ label, selected, icon, locale, style, ...props }: Props) 
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <Text variant="strong" color={ink} locale={locale} style={styles.label}>
+      <Text variant="strong" color={ink} locale={locale} style={styles.label} centred>
         {label}
       </Text>
     </Tappable>
