@@ -45,7 +45,11 @@ export async function openModel(
   path: string,
   threads = Math.min(availableParallelism(), MOST_THREADS),
 ): Promise<RunModel> {
-  const options = { intraOpNumThreads: threads, extra: { session: { force_spinning_stop: '1' } } };
+  // A thread that spins while it waits takes the core that requests need.
+  const options = {
+    intraOpNumThreads: threads,
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  };
   const workerData = { runtime: runtimePath(), path, options };
   const worker = new Worker(WORKER, { eval: true, execArgv: [], workerData });
   await once(worker, 'message');
