@@ -15,6 +15,8 @@ BATCH = 24
 # The heads start from nothing, so they learn faster than the rest.
 HEAD_RATE, HEAD_BOOST = 5e-3, 10 / 3
 WARM_UP = 0.04
+# A batch holds lines of one length, so its statistics differ from the fixed ones that ship.
+SETTLING_EPOCHS = 4
 # Most labels are absent from most lines, so a present one must count for more.
 PRESENT_WEIGHT = torch.tensor(2.0)
 
@@ -70,6 +72,8 @@ def train(name: str, model: nn.Module, corpus: Corpus, epochs: int, rate: float)
     for epoch in range(epochs):
         started = time.monotonic()
         model.train()
+        if isinstance(model, Meaning) and epoch >= SETTLING_EPOCHS:
+            model.spread.eval()
         for batch in corpus.epoch(BATCH):
             optimiser.zero_grad()
             torch.autograd.backward(loss_of(model(batch.pieces, batch.grams), batch))
@@ -83,19 +87,15 @@ def train(name: str, model: nn.Module, corpus: Corpus, epochs: int, rate: float)
 
 
 def main() -> None:
-    halves = {"meaning": (Meaning, 5, 1.5e-3), "spelling": (Spelling, 12, 3e-3)}
+    halves = {"meaning": (Meaning, 10, 1.5e-3), "spelling": (Spelling, 24, 3e-3)}
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("half", choices=halves)
-    parser.add_argument("--again", action="store_true", help="go on from the last run, more gently")
     arguments = parser.parse_args()
-    random.seed(int(arguments.again))
-    torch.manual_seed(int(arguments.again))
+    random.seed(0)
+    torch.manual_seed(0)
     corpus = Corpus()
     build, epochs, rate = halves[arguments.half]
-    model = build(corpus)
-    if arguments.again:
-        model.load_state_dict(torch.load(CACHE / f"{arguments.half}.pt"), strict=False)
-    train(arguments.half, model, corpus, epochs, rate / 2 if arguments.again else rate)
+    train(arguments.half, build(corpus), corpus, epochs, rate)
 
 
 if __name__ == "__main__":

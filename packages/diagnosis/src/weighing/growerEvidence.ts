@@ -8,8 +8,8 @@ import { answerRatio } from './likelihood.ts';
 export const WEIGHTS = { readFact: 0.45, impression: 0.8, impressionFloor: 0.004 };
 const GUESS_RATIO = 1.5;
 const CORRECTED = 0.25;
-/** A few words fit many causes, so an impression counts in full only from three facts on. */
-const SPARSE = { least: 0.4, eachFact: 0.2 };
+/** A few words fit many causes, so an impression counts in full only from two facts on. */
+const SPARSE = { least: 0.6, eachFact: 0.2 };
 
 export interface StatedFact {
   fact: Fact;
