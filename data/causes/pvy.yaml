@@ -36,10 +36,18 @@ name:
   pt: 'Vírus Y da batata (mosaico)'
   hi: 'आलू वायरस Y (मोज़ेक)'
 aliases:
-  en: ['potato virus y', 'pvy', 'virus y', 'mosaic virus', 'rugose mosaic']
-  es: ['virus y de la papa', 'pvy', 'virus del mosaico', 'mosaico severo', 'mosaico rugoso']
-  pt: ['vírus y da batata', 'pvy', 'vírus do mosaico', 'mosaico rugoso']
-  hi: ['आलू वायरस y', 'मोज़ेक रोग', 'मोजेक रोग', 'मोज़ेक वायरस', 'mosaic rog', 'chitkabra rog']
+  en: ['potato virus y', 'pvy', 'virus y', 'mosaic virus', 'rugose mosaic', 'virus']
+  es:
+    [
+      'virus y de la papa',
+      'pvy',
+      'virus del mosaico',
+      'mosaico severo',
+      'mosaico rugoso',
+      'virosis',
+    ]
+  pt: ['vírus y da batata', 'pvy', 'vírus do mosaico', 'mosaico rugoso', 'virose']
+  hi: ['आलू वायरस y', 'मोज़ेक रोग', 'मोजेक रोग', 'मोज़ेक वायरस', 'mosaic rog', 'chitkabra rog', 'वायरस']
 symptoms:
   en: 'Leaves are mottled light and dark green, often crinkled, on scattered smaller plants. Some get dark streaks on the veins and drop their leaves.'
   es: 'Hojas moteadas de verde claro y oscuro, a menudo arrugadas, en plantas sueltas más chicas. Algunas tienen rayas oscuras en las venas y pierden hojas.'

@@ -12,6 +12,7 @@ it.each([
   ['28F at dawn, 95 °F later', [-2, 35]],
   ['got down to 28 overnight', [-2]],
   ['it hit 104 twice', [40]],
+  ['the tunnel peaked at 46.', [46]],
   ['hizo 38 grados', [38]],
   ['3 bajo cero', [-3]],
   ['deu 2 graus negativos', [-2]],

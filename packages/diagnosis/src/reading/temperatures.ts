@@ -19,7 +19,7 @@ const NUMBER = new RegExp(
 );
 /** What stands before a number that is a temperature though it has no unit. */
 const BARE_CUE =
-  /(\b(down to|dropped to|dipped to|fell to|(lows?|highs?) (of|was|were)|read|showed|hit|temps?|temperatur[ea]s?|thermometers?|termometro|minima|maxima|bajo a|marco|marcou|caiu pra|tapman)|तापमान|पारा)( \S{1,6})? $/;
+  /(\b(down to|dropped to|dipped to|fell to|climbed to|(peaked|maxed|topped)( out)? at|(lows?|highs?) (of|was|were)|read|showed|hit|temps?|temperatur[ea]s?|thermometers?|termometro|minima|maxima|bajo a|marco|marcou|caiu pra|tapman)|तापमान|पारा)( \S{1,6})? $/;
 /** What may follow it. Any other word is likely to be a thing that it counts. */
 const BARE_END =
   /^($|[.,;!?)।]|-\d| (at|in|on|for|last|this|all|and|but|or|twice|here|overnight|yesterday|today|en|de|y|anoche|ayer|na|no|e|ontem|tha|hai|tak)\b| (था|है|तक|पर))/;
