@@ -166,6 +166,7 @@ describe('a conversation', () => {
     ['why do you think so?', /−3\u00a0°C on 4 January/],
     ['could it be early blight?', /early blight is unlikely|I give early blight/],
     ['could it be a virus?', /virus Y/],
+    ['Белу Болуту', /didn't follow|could not connect/],
     ['xqzt vbnk', /didn't follow|could not connect/],
   ])('answers "%s"', async (text, reply) => {
     const turn = await talk(afterFrost, ['no', 'no', text]);
