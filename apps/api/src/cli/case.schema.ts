@@ -1,6 +1,9 @@
 import { LOCALES, messageInputSchema, SCOPES, STAGES, UNITS } from '@potato/core';
 import { z } from 'zod';
 
+const idSchema = <const Ids extends readonly string[]>(ids: Ids) =>
+  z.string().trim().toLowerCase().pipe(z.enum(ids));
+
 const readingSchema = z.number().nullish();
 
 const pastDaySchema = z.object({
@@ -21,10 +24,10 @@ const caseMessageSchema = z.preprocess(
 export const caseIdSchema = z.object({ id: z.union([z.string(), z.number()]) });
 
 export const caseSchema = caseIdSchema.extend({
-  scope: z.enum(SCOPES),
+  scope: idSchema(SCOPES),
   photo: z.string().nullish(),
-  stage: z.enum(STAGES).nullish(),
-  lang: z.enum(LOCALES).nullish(),
+  stage: idSchema(STAGES).nullish(),
+  lang: idSchema(LOCALES).nullish(),
   units: z.enum(UNITS).nullish(),
   weather: z.array(pastDaySchema).nullish(),
   messages: z.array(caseMessageSchema).nullish(),

@@ -75,7 +75,7 @@ it('replays cases as people save them, and goes on past bad ones', async () => {
     '{"id":"b",',
     JSON.stringify({ id: 'c', scope: 'root' }),
     JSON.stringify({ id: 'd', scope: 'leaf', photo: 'gone.jpg' }),
-    JSON.stringify({ id: 5, scope: 'leaf', photo: 'dark.jpg', stage: null, messages: null }),
+    JSON.stringify({ id: 5, scope: ' Leaf', photo: 'dark.jpg', stage: null, messages: null }),
   ];
   await writeFile(join(folder, 'cases.jsonl'), `\ufeff${lines.join('\r\n')}\r\n \r\n`);
 
