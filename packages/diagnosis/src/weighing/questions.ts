@@ -44,7 +44,7 @@ function openChoices(knowledge: Knowledge, evidence: Evidence, closed: Set<FactI
   );
   const offered = choices.flatMap(({ id, facts }) => (evidence.statements[id] ? facts : []));
   return choices.filter(
-    ({ id, part, facts, after }) =>
+    ({ part, facts, after }) =>
       (part ?? partOf(evidence)) === partOf(evidence) &&
       !facts.some((fact) => closed.has(fact) || evidence.asked.includes(fact)) &&
       facts.filter((fact) => offered.includes(fact)).length < facts.length / 2 &&
