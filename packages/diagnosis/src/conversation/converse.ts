@@ -1,4 +1,4 @@
-import { LOW_CONFIDENCE, type MessageInput } from '@potato/core';
+import type { MessageInput } from '@potato/core';
 import { compact } from 'es-toolkit';
 import type { Reader } from '../reading/reading.ts';
 import { conclude } from '../weighing/conclude.ts';
@@ -11,7 +11,7 @@ import type { Speaker } from '../wording/speaker.ts';
 import { answerIntents } from './answerIntents.ts';
 import { listen, type Heard } from './listen.ts';
 import { askNext } from './nextQuestion.ts';
-import { leaderOf, leadingFinding, mentionWithConfidence } from './standing.ts';
+import { isGuess, leaderOf, leadingFinding, mentionWithConfidence } from './standing.ts';
 import { tellChange, tellUnderstood } from './tellChange.ts';
 
 export interface Spoken {
@@ -57,8 +57,8 @@ export function openConversation(speaker: Speaker, before: Evidence): Spoken {
 }
 
 function closing(speaker: Speaker, verdict: Verdict): string {
-  const { confidence, recommendation, confirm } = leadingFinding(speaker, verdict);
-  return confidence < LOW_CONFIDENCE
+  const { recommendation, confirm } = leadingFinding(speaker, verdict);
+  return isGuess(leaderOf(verdict))
     ? speaker.say('chat.doneUnsure', { confirm })
     : speaker.say('chat.done', { action: recommendation });
 }

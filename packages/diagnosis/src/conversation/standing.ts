@@ -1,4 +1,4 @@
-import type { Finding } from '@potato/core';
+import { LOW_CONFIDENCE, type Finding } from '@potato/core';
 import { presentFinding, inSentence } from '../wording/presentFinding.ts';
 import type { Speaker } from '../wording/speaker.ts';
 import type { RankedCause, Verdict } from '../weighing/verdict.ts';
@@ -19,3 +19,5 @@ export const mentionWithConfidence = (
   speaker: Speaker,
   { cause, confidence }: RankedCause,
 ): string => `${mention(speaker, cause)} (${confidence}%)`;
+
+export const isGuess = ({ confidence }: RankedCause): boolean => confidence < LOW_CONFIDENCE;

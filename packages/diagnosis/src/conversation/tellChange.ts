@@ -1,16 +1,13 @@
-import { LOW_CONFIDENCE } from '@potato/core';
 import { compact } from 'es-toolkit';
-import type { RankedCause, Verdict } from '../weighing/verdict.ts';
+import type { Verdict } from '../weighing/verdict.ts';
 import { presentReason } from '../wording/presentReason.ts';
 import type { Speaker } from '../wording/speaker.ts';
 import type { Heard } from './listen.ts';
-import { leaderOf, leadingFinding, mention, mentionWithConfidence } from './standing.ts';
+import { isGuess, leaderOf, leadingFinding, mention, mentionWithConfidence } from './standing.ts';
 
 const NOTICEABLE = 4;
 const DECIDING_REASONS = 2;
 const WAYS_TO_ACKNOWLEDGE = 3;
-
-const isGuess = ({ confidence }: RankedCause): boolean => confidence < LOW_CONFIDENCE;
 
 /** What was understood from this message. */
 export function tellUnderstood(
@@ -18,6 +15,8 @@ export function tellUnderstood(
   heard: Heard,
   before: Heard['evidence'],
 ): string | null {
+  if (Object.values(heard.stated).some(({ chosen }) => chosen === 'none'))
+    return speaker.say('chat.noneOfThem');
   const { knowledge } = speaker;
   const stated = Object.entries(heard.stated).filter(([id]) => knowledge.facts.has(id));
   const implied = stated.flatMap(([id, { value }]) =>
@@ -26,8 +25,6 @@ export function tellUnderstood(
   const facts = stated
     .filter(([id, { value }]) => value !== 'unknown' && !implied.includes(id))
     .map(([id, statement]) => speaker.statement(id, statement));
-  if (Object.values(heard.stated).some(({ chosen }) => chosen === 'none'))
-    return speaker.say('chat.noneOfThem');
   if (facts.length > 0) {
     return speaker.say(`chat.noted_${before.asked.length % WAYS_TO_ACKNOWLEDGE}`, {
       facts: speaker.list(facts),
