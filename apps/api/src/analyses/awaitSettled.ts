@@ -14,11 +14,10 @@ export async function awaitSettled(
 ): Promise<StoredCase> {
   const deadline = Date.now() + patienceMs;
   const pollMs = settings.DATABASE_URL ? SHARED_DATABASE_POLL_MS : patienceMs;
-  for (;;) {
-    const leftMs = deadline - Date.now();
-    const news = untilEvent(settled, id, Math.max(0, Math.min(leftMs, pollMs)), stopping);
+  for (let leftMs = patienceMs; leftMs > 0 && !stopping.aborted; leftMs = deadline - Date.now()) {
+    const news = untilEvent(settled, id, Math.min(leftMs, pollMs), stopping);
     try {
-      if (leftMs <= 0 || stopping.aborted || !(await isWaiting(db, userId, id))) break;
+      if (!(await isWaiting(db, userId, id))) break;
       await news.done;
     } finally {
       news.cancel();
